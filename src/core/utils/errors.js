@@ -1,0 +1,32 @@
+export const errorCodes = {
+  ALREADY_OPEN: 'ALREADY_OPEN',
+  CANCELLED: 'CANCELLED',
+  DAMAGED: 'DAMAGED',
+  DENIED: 'DENIED',
+  FAILED: 'FAILED',
+  NEWER_FORMAT: 'NEWER_FORMAT',
+  REFUSED: 'REFUSED',
+  STORAGE_FULL: 'STORAGE_FULL'
+}
+
+// An error whose message is written for the owner.
+export class AppError extends Error {
+  constructor (code, message) {
+    super(message)
+    this.name = 'AppError'
+    this.code = code
+  }
+}
+
+export const refusal = message => new AppError(errorCodes.REFUSED, message)
+
+// SQLite and the phones' file libraries report a full disk by text alone.
+const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|QuotaExceeded/i
+
+export function describeError (error) {
+  if (error instanceof AppError) return { code: error.code, message: error.message }
+  if (FULL_DISK.test(`${error.name} ${error.code} ${error.message}`)) {
+    return { code: errorCodes.STORAGE_FULL, message: 'storage is full' }
+  }
+  return { code: errorCodes.FAILED, message: error.message || 'an unknown error' }
+}
