@@ -20,6 +20,8 @@ export class AppError extends Error {
 
 export const refusal = message => new AppError(errorCodes.REFUSED, message)
 
+export const storageFull = () => new AppError(errorCodes.STORAGE_FULL, 'storage is full')
+
 // SQLite and the phones' file libraries report a full disk by text alone.
 const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|QuotaExceeded/i
 
