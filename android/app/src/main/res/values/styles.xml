@@ -1,0 +1,18 @@
+<resources xmlns:tools="http://schemas.android.com/tools">
+  <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
+    <item name="colorPrimary">@color/accent</item>
+    <item name="colorAccent">@color/accent</item>
+    <item name="android:windowBackground">@color/paper</item>
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="android:windowLightStatusBar">true</item>
+    <item name="android:windowLightNavigationBar" tools:targetApi="27">true</item>
+    <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
+  </style>
+  <!-- From Android 12 the system draws the launcher icon on this colour instead. -->
+  <style name="LaunchTheme" parent="AppTheme">
+    <item name="android:windowBackground">@drawable/launch_screen</item>
+    <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/paper</item>
+  </style>
+</resources>
