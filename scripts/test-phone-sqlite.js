@@ -21,10 +21,7 @@ function buildDriver (folder, source) {
   // The driver keeps its own sqlite3.h, since it names a few newer constants. sqlite3.c includes no header.
   const sqlite = path.join(folder, 'deps', 'sqlite3')
   fs.writeFileSync(path.join(sqlite, 'sqlite3.c'), source)
-  runNode([process.env.npm_config_node_gyp, 'rebuild', '--release', '--jobs=2', '--loglevel=error', `--sqlite3=${sqlite}`], {
-    cwd: folder,
-    stdio: ['ignore', 'ignore', 'inherit']
-  })
+  runNode([process.env.npm_config_node_gyp, 'rebuild', '--release', '--jobs=2', `--sqlite3=${sqlite}`], { cwd: folder, stdio: 'pipe' })
 }
 
 function phoneDriver () {
