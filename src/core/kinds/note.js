@@ -1,0 +1,3 @@
+import { defineKind } from './kind'
+
+export const note = defineKind({ label: 'Note' })

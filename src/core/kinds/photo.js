@@ -1,0 +1,3 @@
+import { defineKind } from './kind'
+
+export const photo = defineKind({ label: 'Photo', bodyName: 'A caption' })

@@ -1,0 +1,21 @@
+import { lengthProblem, limits } from './limits'
+import { formatCount } from './wording'
+
+// An entry is { id, text, done, depth }. A blank one is a line being typed: stored, but not counted or exported.
+export const isFilled = entry => /\S/.test(entry.text)
+
+export function countProgress (entries) {
+  const filled = entries.filter(isFilled)
+  return { entryCount: filled.length, doneCount: filled.filter(entry => entry.done).length }
+}
+
+export function entriesProblem (entries) {
+  if (entries.length > limits.entriesPerList) {
+    return `A checklist can have ${formatCount(limits.entriesPerList)} entries. This has ${formatCount(entries.length)}.`
+  }
+  for (const { text } of entries) {
+    const problem = lengthProblem('An entry', text, limits.entry)
+    if (problem) return problem
+  }
+  return null
+}

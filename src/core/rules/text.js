@@ -1,0 +1,20 @@
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g
+const LONE_SURROGATE = /[\ud800-\udfff]/gu
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g
+
+// Characters are counted as code points.
+export const countCharacters = text => text.length - (text.match(SURROGATE_PAIR)?.length ?? 0)
+
+export const isLongerThan = (text, limit) => text.length > limit && countCharacters(text) > limit
+
+export const shorten = (text, limit) => [...text.slice(0, limit * 2)].slice(0, limit).join('')
+
+// SQLite ends text at a NUL, and UTF-8 cannot hold half of a surrogate pair.
+export const storable = text => text.replace(/\0/g, '').replace(LONE_SURROGATE, '\ufffd')
+
+export const oneLine = text => text.replace(/\s+/g, ' ').trim()
+
+// Copying from a page or a chat brings along marks that cannot be seen.
+export const withoutInvisibles = text => text.replace(INVISIBLE, '')
+
+export const isBlank = text => !/\S/.test(withoutInvisibles(text))

@@ -1,0 +1,21 @@
+import { call, getContext, put } from 'redux-saga/effects'
+
+import { libraryChanged } from './news'
+
+// Calls a method of a service that the entry file handed to the store.
+export const service = (name, method, ...args) => call(function * () {
+  return yield call([yield getContext(name), method], ...args)
+})
+
+export const newId = () => service('ids', 'newId')
+export const now = () => service('clock', 'now')
+
+// `query` is a function of core/db, called as query(tx, ...args).
+export const read = (query, ...args) => service('db', 'read', query, ...args)
+
+// Like read, in one transaction. Screens hear of it once it has committed.
+export const write = (change, ...args) => call(function * () {
+  const result = yield service('db', 'write', change, ...args)
+  yield put(libraryChanged())
+  return result
+})
