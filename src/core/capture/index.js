@@ -1,0 +1,5 @@
+export { captureActions } from './actions'
+export { addFileItem } from './file-items'
+export { recoverCameraPhotos } from './photos'
+export { explainDenial, keepTrying } from './questions'
+export { captureSagas } from './sagas'

@@ -1,0 +1,3 @@
+export { dashboardActions } from './actions'
+export { dashboardReducer, getDashboard } from './reducer'
+export { dashboardSagas } from './sagas'

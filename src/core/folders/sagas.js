@@ -1,0 +1,31 @@
+import { call } from 'redux-saga/effects'
+
+import { deleteFolder, readFolder, saveFolder } from '@core/db/folders'
+import { removeLooseFiles } from '@core/media'
+import { confirm } from '@core/prompts'
+import { plural } from '@core/rules/wording'
+import { onFirst, read, write } from '@core/utils'
+
+import { folderActions } from './actions'
+import { folderList } from './list'
+
+function * storeFolder (folder) {
+  return yield write(saveFolder, folder)
+}
+
+function * removeFolder (id) {
+  const { name, itemCount } = yield read(readFolder, id)
+  const isConfirmed = yield confirm({
+    title: `Delete “${name}”?`,
+    message: `It holds ${plural(itemCount, 'item')}. This cannot be undone.`,
+    verb: 'Delete'
+  })
+  if (isConfirmed) yield call(removeLooseFiles, yield write(deleteFolder, id))
+  return isConfirmed
+}
+
+export const folderSagas = [
+  ...folderList.sagas,
+  onFirst(folderActions.save, storeFolder, { isQuiet: true }),
+  onFirst(folderActions.remove, removeFolder, { lead: 'Not deleted' })
+]

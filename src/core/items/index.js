@@ -1,0 +1,6 @@
+export { itemActions } from './actions'
+export { removeItem } from './deletion'
+export { createItemRecord } from './item'
+export { itemList, pinnedList } from './lists'
+export { browsingReducer, getBrowsing } from './reducer'
+export { itemSagas } from './sagas'

@@ -1,0 +1,2 @@
+export { mediaActions } from './actions'
+export { mediaSagas, removeLooseFiles } from './sagas'

@@ -1,0 +1,3 @@
+export { preferenceActions } from './actions'
+export { getPreferences, preferencesReducer } from './reducer'
+export { loadPreferences, preferenceSagas } from './sagas'

@@ -1,0 +1,29 @@
+import { all } from 'redux-saga/effects'
+
+import { captureSagas } from './capture'
+import { dashboardSagas } from './dashboard'
+import { draftSagas } from './drafts'
+import { folderSagas } from './folders'
+import { itemSagas } from './items'
+import { mediaSagas } from './media'
+import { noticeSagas } from './notices'
+import { preferenceSagas } from './preferences'
+import { promptSagas } from './prompts'
+import { searchSagas } from './search'
+import { startupSagas } from './startup'
+
+export function * rootSaga () {
+  yield all([
+    ...captureSagas,
+    ...dashboardSagas,
+    ...draftSagas,
+    ...folderSagas,
+    ...itemSagas,
+    ...mediaSagas,
+    ...noticeSagas,
+    ...preferenceSagas,
+    ...promptSagas,
+    ...searchSagas,
+    ...startupSagas
+  ])
+}

@@ -1,0 +1,14 @@
+import { command, event } from '@core/utils'
+
+export const searchActions = {
+  // The field changed. The search follows after a pause.
+  typed: event('search/typed'),
+  // Searches at once. Its value is the results.
+  find: command('search/find'),
+  found: event('search/found'),
+
+  loadRecents: command('search/loadRecents'),
+  recentsLoaded: event('search/recentsLoaded'),
+  remember: command('search/remember'),
+  forgetRecents: command('search/forgetRecents')
+}

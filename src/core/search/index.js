@@ -1,0 +1,3 @@
+export { searchActions } from './actions'
+export { getSearch, searchReducer } from './reducer'
+export { searchSagas } from './sagas'

@@ -1,0 +1,3 @@
+export { startupActions } from './actions'
+export { getStartup, startupReducer } from './reducer'
+export { startupSagas } from './sagas'
