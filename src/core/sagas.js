@@ -3,6 +3,7 @@ import { all } from 'redux-saga/effects'
 import { captureSagas } from './capture'
 import { dashboardSagas } from './dashboard'
 import { draftSagas } from './drafts'
+import { exportSagas } from './export'
 import { folderSagas } from './folders'
 import { itemSagas } from './items'
 import { mediaSagas } from './media'
@@ -17,6 +18,7 @@ export function * rootSaga () {
     ...captureSagas,
     ...dashboardSagas,
     ...draftSagas,
+    ...exportSagas,
     ...folderSagas,
     ...itemSagas,
     ...mediaSagas,

@@ -5,6 +5,7 @@ import { lifecycle } from './lifecycle'
 import { links } from './links'
 import { permissions } from './permissions'
 import { photos } from './photos'
+import { printer } from './printer'
 import { sqlite } from './sqlite'
 
 export const services = {
@@ -16,5 +17,6 @@ export const services = {
   links,
   permissions,
   photos,
+  printer,
   sqlite
 }

@@ -1,4 +1,5 @@
 import { formatMoment } from '@core/rules/dates'
+import { textBlock } from '@core/rules/html'
 
 // What an item type does unless it says otherwise.
 export const defineKind = ({ label, ...own }) => ({
@@ -13,6 +14,8 @@ export const defineKind = ({ label, ...own }) => ({
   preview: item => item.body,
   // What Copy text puts under the title.
   plainText: item => item.body,
+  // What an export prints under the title.
+  exportHtml: item => textBlock(item.body),
   problems: () => ({}),
   normalise: () => ({}),
   ...own

@@ -1,4 +1,5 @@
-import { linkHost, parseLink } from '@core/rules/links'
+import { html, textBlock } from '@core/rules/html'
+import { linkHost, linkHref, parseLink } from '@core/rules/links'
 
 import { defineKind } from './kind'
 
@@ -11,6 +12,7 @@ export const link = defineKind({
   content: addressAndNote,
   plainText: addressAndNote,
   preview: item => `${item.url} ${item.body}`,
+  exportHtml: item => html`<div class="address"><a href="${linkHref(item.url)}">${item.url}</a></div>${textBlock(item.body)}`,
   problems: item => ({ url: parseLink(item.url ?? '').problem }),
   normalise: item => ({ url: parseLink(item.url).url })
 })

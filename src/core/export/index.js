@@ -1,0 +1,2 @@
+export { exportActions } from './actions'
+export { exportSagas } from './sagas'
