@@ -127,6 +127,16 @@ describe('the PDF', () => {
     expect(pages.map(page => page.text.match(/Photo 14 Mar/g)?.length ?? 0)).toEqual(pages.map(page => page.images.length))
   })
 
+  test('a tall photo shares its page with its title, tags and caption', async () => {
+    const ids = await addPhotos(...Array(3).fill({ width: 600, height: 1200 }))
+    const tags = Array.from({ length: 10 }, (_, index) => `${index}`.padEnd(30, 'w'))
+    await app.editItem(ids[0], { tags: ['lab'], body: 'Last words' })
+    await app.editItem(ids[1], { title: '細'.repeat(120), tags, body: `${'A line\n'.repeat(8)}Last words` })
+    await app.editItem(ids[2], { body: `${'Many words. '.repeat(40)}\nLast words` })
+    const pages = (await exportAndRead()).pages.slice(1)
+    expect(pages.map(page => [page.images.length, /Created[^]*Last words/.test(page.text)])).toEqual(Array(3).fill([1, true]))
+  })
+
   test('a missing or unreadable photo gives a placeholder', async () => {
     await addPhotos({}, {}, {})
     const [gone, damaged] = (await app.sql('SELECT filePath FROM item')).map(row => absolutePath(row.filePath))
@@ -269,4 +279,16 @@ describe('when things go wrong', () => {
     sheet.answer = async () => { throw new Error('not_available') }
     await expectFailure(startExport(), 'Not exported: not_available')
   })
+})
+
+test('pdf-lib is loaded by the first export, and not by launch', async () => {
+  const loadPdfLib = jest.fn(() => jest.requireActual('@cantoo/pdf-lib'))
+  jest.resetModules()
+  jest.doMock('@cantoo/pdf-lib', loadPdfLib)
+  jest.doMock('./fakes/device', () => ({ device }))
+  const { printer } = require('@platform/printer')
+  require('@core/export')
+  expect(loadPdfLib).not.toHaveBeenCalled()
+  await printer.open('Biology')
+  expect(loadPdfLib).toHaveBeenCalled()
 })

@@ -3,8 +3,8 @@ import { describeError, errorCodes, service } from '@core/utils'
 // About 240 dots an inch across the page.
 const MAX_PIXELS = 2_000_000
 
-// The photos of one export share this much base64, which makes 75 MB of PDF.
-const TOTAL_LENGTH = 100_000_000
+// The photos of one export share this much base64, which makes 60 MB of PDF.
+const TOTAL_LENGTH = 80_000_000
 const MAX_LENGTH = 2_000_000
 
 // Bytes do not fall quite as fast as pixels.

@@ -6,7 +6,7 @@ import { refusal } from '@core/utils'
 // A phone joins the PDF in memory, and Android gives each batch 30 seconds.
 export const exportLimits = { items: 5000, photos: 500, textPages: 3000, textPagesOfItem: 500 }
 
-const BATCH = { pages: 150, photos: 20 }
+const BATCH = { pages: 150, photos: 10 }
 
 const CHARACTERS_PER_LINE = 90
 const LINES_PER_PAGE = 45

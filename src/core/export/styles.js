@@ -2,7 +2,7 @@
 export const STYLES = `
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 body { margin: 0; color: #323232; font: 10.5pt/1.5 Roboto, -apple-system, 'Segoe UI', Arial, sans-serif; overflow-wrap: anywhere; word-wrap: break-word }
-h1, h2 { margin: 0; font-weight: 500; line-height: 1.25 }
+h1, h2 { margin: 0; font-weight: 600; line-height: 1.25 }
 .label, .fact, .missing { font-family: 'Roboto Mono', Menlo, Consolas, monospace; color: #6b6b6b }
 .label { font-size: 7.5pt; letter-spacing: .03em }
 .label b { color: #323232; letter-spacing: .12em; text-transform: uppercase }
@@ -25,7 +25,7 @@ h2 { margin-top: 3pt; font-size: 14pt }
 .text { unicode-bidi: plaintext; text-align: start }
 .fact { margin-bottom: 4pt; font-size: 9pt }
 .address { margin-bottom: 4pt; word-break: break-all }
-a { color: #CC2D15 }
+a { color: #CC2D15; text-underline-offset: 3pt }
 img { display: block; margin: 0 auto }
 img + .text, .missing + .text { margin-top: 7pt }
 .missing { padding: 30pt; border: .75pt dashed #bbb; border-radius: 3pt; font-size: 9pt; text-align: center }

@@ -10,7 +10,7 @@ const WRITE_BYTES = 4_000_000
 async function writeFile (path, bytes, checkWanted) {
   const writer = await files.openWriter(path)
   try {
-    for (let start = 0; start < bytes.length; start += WRITE_BYTES) await writer.append(bytes.slice(start, start + WRITE_BYTES))
+    for (let start = 0; start < bytes.length; start += WRITE_BYTES) await writer.append(bytes.subarray(start, start + WRITE_BYTES))
     await writer.close()
     checkWanted()
   } catch (error) {
