@@ -29,7 +29,7 @@ async function paintJpeg (size) {
   const page = await openPage()
   await page.setViewportSize(size)
   await page.setContent(`<svg style="position: fixed; inset: 0; width: 100%; height: 100%">
-    <filter id="grain"><feTurbulence baseFrequency=".03" numOctaves="5"/></filter><rect width="100%" height="100%" filter="url(#grain)"/></svg>`)
+    <filter id="grain"><feTurbulence baseFrequency=".08" numOctaves="4"/></filter><rect width="100%" height="100%" filter="url(#grain)"/></svg>`)
   return page.screenshot({ type: 'jpeg', quality: 80 }).finally(() => page.close())
 }
 
