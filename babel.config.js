@@ -1,4 +1,4 @@
-const alias = require('./scripts/aliases')
+const aliases = require('./scripts/aliases')
 
 // zip.js has an import(url) for plug-in codecs, which the app never uses and Hermes refuses to compile.
 const dropZipImport = ({ template }) => ({
@@ -15,6 +15,6 @@ module.exports = api => {
   api.cache(true)
   return {
     presets: ['babel-preset-expo'],
-    plugins: [dropZipImport, ['module-resolver', { alias }]]
+    plugins: [dropZipImport, ['module-resolver', aliases]]
   }
 }

@@ -1,4 +1,4 @@
-const alias = require('./scripts/aliases')
+const aliases = require('./scripts/aliases')
 
 const NEEDS_BABEL = 'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@dr.pogodin|uuid|react-redux'
 
@@ -9,7 +9,7 @@ const core = {
   transform: {
     '\\.js$': ['babel-jest', {
       configFile: false,
-      plugins: [['module-resolver', { alias }], '@babel/plugin-transform-modules-commonjs']
+      plugins: [['module-resolver', aliases], '@babel/plugin-transform-modules-commonjs']
     }]
   }
 }

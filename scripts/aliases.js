@@ -1,13 +1,16 @@
 const path = require('path')
 
-const source = folder => path.join(__dirname, '..', 'src', folder)
-
+// The options of Babel's module resolver. The targets are relative because Metro shares its cache between
+// copies of the project, and an absolute path in there would point one copy at another.
 module.exports = {
-  '@core': source('core'),
-  '@platform': source('platform'),
-  '@styles': source('styles'),
-  '@views': source('views'),
-  '@pages': source('views/pages'),
-  '@components': source('views/components'),
-  '@layouts': source('views/layouts')
+  cwd: path.join(__dirname, '..'),
+  alias: {
+    '@core': './src/core',
+    '@platform': './src/platform',
+    '@styles': './src/styles',
+    '@views': './src/views',
+    '@pages': './src/views/pages',
+    '@components': './src/views/components',
+    '@layouts': './src/views/layouts'
+  }
 }

@@ -3,9 +3,11 @@ import { files } from './files'
 import { newId } from './ids'
 import { lifecycle } from './lifecycle'
 import { links } from './links'
+import { ModalLayer } from './modal-layer'
 import { permissions } from './permissions'
 import { photos } from './photos'
 import { printer } from './printer'
+import { SheetInput } from './sheet-input'
 import { sqlite } from './sqlite'
 
 export const services = {
@@ -19,4 +21,10 @@ export const services = {
   photos,
   printer,
   sqlite
+}
+
+// The few components that differ by platform. Screens get them from useWidgets.
+export const widgets = {
+  ModalLayer,
+  SheetInput
 }

@@ -2,7 +2,10 @@ import { AppError, errorCodes } from '@core/utils/errors'
 
 export const DATABASE_NAME = 'library.sqlite'
 
-const SETTINGS = ['foreign_keys = ON', 'synchronous = FULL', 'fullfsync = ON', 'secure_delete = ON', 'cache_size = -16000']
+// Android may give SQLite no folder for temporary files, and they would hold the owner's text.
+const SETTINGS = [
+  'foreign_keys = ON', 'synchronous = FULL', 'fullfsync = ON', 'secure_delete = ON', 'temp_store = MEMORY', 'cache_size = -16000'
+]
 
 // The one way to the database. Reads and writes share one queue, since the phone's driver shares one
 // connection between threads. Each job is called as job(tx, ...args).

@@ -1,6 +1,7 @@
+import isEmpty from 'lodash/isEmpty'
 import { createSelector, lruMemoize } from 'reselect'
 
-import { findProblems } from '@core/kinds'
+import { findProblems, kinds } from '@core/kinds'
 
 import { isUnsaved } from './draft'
 
@@ -14,3 +15,10 @@ export const getDraftItem = (state, id) => getDraft(state, id)?.item
 export const getDraftProblems = createSelector([getDraftItem], item => item ? findProblems(item) : {}, LAST_ONLY)
 export const getIsUnsaved = createSelector([getDraft], draft => Boolean(draft) && isUnsaved(draft), LAST_ONLY)
 export const getHasUnsavedWork = state => getDrafts(state).some((_, id) => getIsUnsaved(state, id))
+
+export function getSaveStatus (state, id) {
+  const draft = getDraft(state, id)
+  if (!getIsUnsaved(state, id)) return draft?.isStored ? 'saved' : 'new'
+  const isHeldBack = draft.failure || kinds[draft.item.type].savesOnRequest || !isEmpty(getDraftProblems(state, id))
+  return isHeldBack ? 'unsaved' : 'saving'
+}

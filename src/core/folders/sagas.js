@@ -13,6 +13,10 @@ function * storeFolder (folder) {
   return yield write(saveFolder, folder)
 }
 
+function * confirmDiscard () {
+  return yield confirm({ title: 'Discard this name?', message: 'It has not been saved.', verb: 'Discard' })
+}
+
 function * removeFolder (id) {
   const { name, itemCount } = yield read(readFolder, id)
   const isConfirmed = yield confirm({
@@ -27,5 +31,6 @@ function * removeFolder (id) {
 export const folderSagas = [
   ...folderList.sagas,
   onFirst(folderActions.save, storeFolder, { isQuiet: true }),
+  onFirst(folderActions.confirmDiscard, confirmDiscard),
   onFirst(folderActions.remove, removeFolder, { lead: 'Not deleted' })
 ]

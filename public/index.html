@@ -1,0 +1,23 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta http-equiv="Content-Security-Policy" content="default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; media-src 'self' blob: data:; connect-src 'self' blob: data:; object-src 'none'; base-uri 'none'; form-action 'none'">
+    <meta http-equiv="x-dns-prefetch-control" content="off">
+    <meta name="referrer" content="no-referrer">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content">
+    <title>Offline Folder Organizer</title>
+    <style>
+      html, body, #root { height: 100%; }
+      body { overflow: hidden; overscroll-behavior: none; }
+      #root { display: flex; }
+      :focus-visible { outline: 2px solid #323232; outline-offset: -2px; }
+      input:focus-visible, textarea:focus-visible, [tabindex="-1"]:focus-visible { outline: none; }
+      textarea[data-grows] { field-sizing: content; }
+    </style>
+  </head>
+  <body>
+    <noscript>Offline Folder Organizer needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,6 @@
+export { useDraftChange, useDraftField, useDraftProblem } from './use-draft'
+export { useFileUri } from './use-file-uri'
+export { useMenu } from './use-menu'
+export { useOpen } from './use-open'
+export { useRefresh } from './use-refresh'
+export { useWidgets, WidgetsContext } from './use-widgets'

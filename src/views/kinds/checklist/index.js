@@ -1,0 +1,1 @@
+export const checklist = { icon: 'checkbox-marked-outline', addOptions: [] }

@@ -1,0 +1,1 @@
+export const pdf = { icon: 'file-pdf-box', addOptions: [] }

@@ -1,0 +1,67 @@
+import { useState } from 'react'
+import { Image, StyleSheet, View } from 'react-native'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { DraftField } from '@components/draft-field'
+import { IconButton } from '@components/icon-button'
+import { MissingFile } from '@components/missing-file'
+import { Zoomable } from '@components/zoomable'
+import { captureActions } from '@core/capture'
+import { colors } from '@styles'
+import { useDraftField, useFileUri, useWidgets } from '@views/hooks'
+
+// Android would otherwise decode the photo at the size of the frame, and it would blur when enlarged.
+const Preview = ({ uri, onError, ...button }) => (
+  <Zoomable extraButton={<IconButton color={colors.onDark} {...button} />}>
+    <Image source={{ uri }} accessibilityLabel='Photo' accessible resizeMode='contain' resizeMethod='scale' style={styles.fill} onError={onError} />
+  </Zoomable>
+)
+
+function PhotoEditor ({ id, firstInput }) {
+  const { ModalLayer } = useWidgets()
+  const uri = useFileUri(useDraftField(id, 'filePath'))
+  const [isFullScreen, setIsFullScreen] = useState(false)
+  const [isUnreadable, setIsUnreadable] = useState(false)
+  const leaveFullScreen = () => setIsFullScreen(false)
+  const isMissing = uri === null || isUnreadable
+
+  return (
+    <>
+      <View style={styles.fill}>
+        {isMissing && <MissingFile />}
+        {uri && !isMissing && (
+          <Preview uri={uri} icon='fullscreen' label='Full screen' onPress={() => setIsFullScreen(true)} onError={() => setIsUnreadable(true)} />
+        )}
+      </View>
+      <DraftField ref={firstInput} id={id} field='body' label='Caption' placeholder='Add a caption' grows style={styles.caption} />
+      {isFullScreen && (
+        <ModalLayer label='Photo' onClose={leaveFullScreen}>
+          <SafeAreaView style={styles.fullScreen}>
+            <Preview uri={uri} icon='fullscreen-exit' label='Leave full screen' onPress={leaveFullScreen} />
+          </SafeAreaView>
+        </ModalLayer>
+      )}
+    </>
+  )
+}
+
+// Several photos stay in the list; a single one opens for its title and caption.
+const addFrom = source => async ({ dispatch, open, place }) => {
+  const { value: ids } = await dispatch(captureActions.addPhotos({ ...place, source }))
+  if (ids?.length === 1) open(['Item', { id: ids[0] }])
+}
+
+export const photo = {
+  icon: 'image-outline',
+  Editor: PhotoEditor,
+  addOptions: [
+    { label: 'Photo (Camera)', icon: 'camera-outline', start: addFrom('camera') },
+    { label: 'Photo (Library)', start: addFrom('library') }
+  ]
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  fullScreen: { flex: 1, backgroundColor: colors.rule },
+  caption: { maxHeight: 140 }
+})

@@ -1,0 +1,1 @@
+export const voice = { icon: 'microphone-outline', addOptions: [] }

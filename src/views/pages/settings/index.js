@@ -1,0 +1,30 @@
+import { ScrollView } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { ListRow } from '@components/list-row'
+import { PrivacyStatement } from '@components/privacy-statement'
+import { SectionTitle } from '@components/section-title'
+import { SortControl } from '@components/sort-control'
+import { searchActions } from '@core/search'
+import { Screen } from '@layouts/screen'
+import { useOpen } from '@views/hooks'
+
+import { version } from '../../../../package.json'
+
+export function SettingsScreen () {
+  const dispatch = useDispatch()
+  const open = useOpen()
+  return (
+    <Screen isTab title='Settings'>
+      <ScrollView>
+        <SectionTitle title='Default sort'><SortControl label='Default sort' /></SectionTitle>
+        <ListRow icon='history' title='Clear recent searches' onPress={() => dispatch(searchActions.forgetRecents())} />
+        <SectionTitle title='Privacy' />
+        <PrivacyStatement />
+        <SectionTitle title='About' />
+        <ListRow icon='scale-balance' title='Licences' endIcon='chevron-right' onPress={() => open(['Licences'])} />
+        <ListRow icon='information-outline' title='Version' detail={version} />
+      </ScrollView>
+    </Screen>
+  )
+}

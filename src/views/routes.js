@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { CrashBoundary } from '@components/crash-boundary'
+import { TabBar } from '@layouts/tab-bar'
+import { DashboardScreen } from '@pages/dashboard'
+import { FolderScreen } from '@pages/folder'
+import { HomeScreen } from '@pages/home'
+import { ItemScreen } from '@pages/item'
+import { LicencesScreen } from '@pages/licences'
+import { SearchScreen } from '@pages/search'
+import { SettingsScreen } from '@pages/settings'
+import { navigationTheme } from '@styles/themes'
+
+const Stack = createNativeStackNavigator()
+const Tab = createBottomTabNavigator()
+
+// A full-screen back gesture would fight swipes, sliders and zoom.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
+
+const withBoundary = ({ navigation, children }) => (
+  <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
+)
+
+const Tabs = () => (
+  <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={withBoundary} tabBar={props => <TabBar {...props} />}>
+    <Tab.Screen name='Home' component={HomeScreen} options={{ icon: 'folder-outline' }} />
+    <Tab.Screen name='Search' component={SearchScreen} options={{ icon: 'magnify' }} />
+    <Tab.Screen name='Dashboard' component={DashboardScreen} options={{ icon: 'chart-box-outline' }} />
+    <Tab.Screen name='Settings' component={SettingsScreen} options={{ icon: 'cog-outline' }} />
+  </Tab.Navigator>
+)
+
+export const Routes = () => (
+  <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withBoundary}>
+      <Stack.Screen name='Tabs' component={Tabs} />
+      <Stack.Screen name='Folder' component={FolderScreen} />
+      <Stack.Screen name='Item' component={ItemScreen} />
+      <Stack.Screen name='Licences' component={LicencesScreen} />
+    </Stack.Navigator>
+  </NavigationContainer>
+)
