@@ -2,6 +2,7 @@
 import fs from 'fs'
 import os from 'os'
 import path from 'path'
+import { runSaga as runAlone } from 'redux-saga'
 
 import { getQuestion, promptActions } from '@core/prompts'
 
@@ -41,6 +42,10 @@ export async function startApp (extend, directory = tempDirectory()) {
     }
   }
 }
+
+// Runs a saga that no command starts by itself.
+export const runSaga = ({ dispatch, getState, services, db }, saga, ...args) =>
+  runAlone({ dispatch, getState, context: { ...services, db } }, saga, ...args).toPromise()
 
 export async function writeFile (files, filePath, content) {
   const writer = await files.openWriter(filePath)
