@@ -1,0 +1,3 @@
+require('./install')
+require('./build-web')
+require('./serve')
