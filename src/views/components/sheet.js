@@ -33,6 +33,7 @@ export function SheetFrame ({ title, onClose, children }) {
         handleComponent={null}
         backgroundComponent={Background}
         enableContentPanningGesture={false}
+        overDragResistanceFactor={0}
         keyboardBlurBehavior='restore'
         animationConfigs={{ duration: 180 }}
       >

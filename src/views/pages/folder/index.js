@@ -26,7 +26,7 @@ function Items ({ folderId, onMove, onClearFilter }) {
   if (!rows.size) {
     return filter.tags.length
       ? <EmptyState icon='tag-outline' message='No items with these tags' action='Clear' onAction={onClearFilter} />
-      : <EmptyState icon='tray' message='Add your first item' />
+      : <EmptyState icon='folder-open-outline' message='Add your first item' />
   }
   return (
     <FlatList
