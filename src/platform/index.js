@@ -1,4 +1,5 @@
 import { clipboard } from './clipboard'
+import { documents } from './documents'
 import { files } from './files'
 import { newId } from './ids'
 import { lifecycle } from './lifecycle'
@@ -13,6 +14,7 @@ import { sqlite } from './sqlite'
 export const services = {
   clipboard,
   clock: { now: () => Date.now() },
+  documents,
   files,
   ids: { newId },
   lifecycle,

@@ -1,6 +1,7 @@
 // The services that the core needs in plain Node, over real files under `directory`.
 const { randomUUID } = require('crypto')
 
+const { createDocuments } = require('./documents')
 const { createFiles } = require('./files')
 const { createSqlite } = require('./sqlite')
 
@@ -20,6 +21,7 @@ function createLifecycle () {
 const createServices = directory => ({
   sqlite: createSqlite(directory),
   files: createFiles(directory),
+  documents: createDocuments(directory, createFiles(directory)),
   clock: { now: Date.now },
   ids: { newId: () => randomUUID() },
   lifecycle: createLifecycle(),
