@@ -36,11 +36,13 @@ function createDriver (page) {
       await button.waitForElementState('hidden')
     },
 
+    settled: async locator => (await locator.elementHandle()).waitForElementState('stable'),
+
     // A sheet slides in, and a tap on the way would miss.
     async sheet (title) {
       const sheet = app.dialog(title)
       await expect(sheet.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 })
-      await (await sheet.getByRole('button', { name: 'Close' }).elementHandle()).waitForElementState('stable')
+      await app.settled(sheet.getByRole('button', { name: 'Close' }))
       return sheet
     },
 
