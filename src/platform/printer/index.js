@@ -21,6 +21,7 @@ export const printer = {
 
     function discard () {
       frame.remove()
+      window.removeEventListener('pointerdown', discard)
       if (appTitle !== null && document.title === name) document.title = appTitle
     }
     discardLast = discard
@@ -48,6 +49,8 @@ export const printer = {
         appTitle = document.title
         document.title = name
         frame.contentWindow.onafterprint = () => setTimeout(discard)
+        // A browser that shows no dialog sends no afterprint.
+        window.addEventListener('pointerdown', discard)
         frame.contentWindow.print()
       }
     }
