@@ -1,5 +1,6 @@
 import { combineReducers } from 'redux-immutable'
 
+import { checklistsReducer } from './checklists'
 import { dashboardReducer } from './dashboard'
 import { draftsReducer } from './drafts'
 import { folderList } from './folders'
@@ -13,6 +14,7 @@ import { revisionReducer } from './utils'
 
 export const rootReducer = combineReducers({
   browsing: browsingReducer,
+  checklists: checklistsReducer,
   dashboard: dashboardReducer,
   drafts: draftsReducer,
   folderList: folderList.reducer,

@@ -1,6 +1,7 @@
 import { all } from 'redux-saga/effects'
 
 import { captureSagas } from './capture'
+import { checklistSagas } from './checklists'
 import { dashboardSagas } from './dashboard'
 import { draftSagas } from './drafts'
 import { exportSagas } from './export'
@@ -16,6 +17,7 @@ import { startupSagas } from './startup'
 export function * rootSaga () {
   yield all([
     ...captureSagas,
+    ...checklistSagas,
     ...dashboardSagas,
     ...draftSagas,
     ...exportSagas,

@@ -1,5 +1,6 @@
 import { clipboard } from './clipboard'
 import { documents } from './documents'
+import { entryInput } from './entry-input'
 import { files } from './files'
 import { newId } from './ids'
 import { lifecycle } from './lifecycle'
@@ -27,6 +28,7 @@ export const services = {
 
 // The few components that differ by platform. Screens get them from useWidgets.
 export const widgets = {
+  entryInput,
   ModalLayer,
   SheetInput
 }

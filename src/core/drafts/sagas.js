@@ -72,7 +72,8 @@ function * moveDraft ({ id, folder }) {
 
 function * copyDraftText (id) {
   const item = yield select(getDraftItem, id)
-  yield service('clipboard', 'copy', compact([item.title, kinds[item.type].plainText(item)]).join('\n\n'))
+  const { copiesTitle, plainText } = kinds[item.type]
+  yield service('clipboard', 'copy', compact([copiesTitle && item.title, plainText(item)]).join('\n\n'))
   yield notify('Copied')
 }
 

@@ -1,4 +1,5 @@
-import { countProgress, entriesProblem, isFilled } from '@core/rules/entries'
+import { formatList } from '@core/rules/checklist/text-form'
+import { countProgress, entriesProblem, filledEntries, isFilled } from '@core/rules/entries'
 import { factBlock, html } from '@core/rules/html'
 import { formatProgress } from '@core/rules/wording'
 
@@ -15,8 +16,10 @@ const entryHtml = ({ text, done, depth }) =>
 export const checklist = defineKind({
   label: 'Checklist',
   content: item => texts(item.checklist).join('\n'),
-  plainText: item => texts(item.checklist).join('\n'),
+  plainText: item => formatList(item.checklist),
+  // The title would paste back as one more entry.
+  copiesTitle: false,
   preview: item => texts(item.checklist.slice(0, PREVIEW_ENTRIES)).join(' · '),
-  exportHtml: item => html`${factBlock(formatProgress(countProgress(item.checklist)))}${item.checklist.filter(isFilled).map(entryHtml)}`,
+  exportHtml: item => html`${factBlock(formatProgress(countProgress(item.checklist)))}${filledEntries(item.checklist).map(entryHtml)}`,
   problems: item => ({ checklist: entriesProblem(item.checklist) })
 })

@@ -14,6 +14,7 @@ export const defineKind = ({ label, ...own }) => ({
   preview: item => item.body,
   // What Copy text puts under the title.
   plainText: item => item.body,
+  copiesTitle: true,
   // What an export prints under the title.
   exportHtml: item => textBlock(item.body),
   problems: () => ({}),

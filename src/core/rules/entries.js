@@ -1,12 +1,20 @@
+import { without } from './checklist/outline'
 import { lengthProblem, limits } from './limits'
 import { formatCount } from './wording'
 
 // An entry is { id, text, done, depth }. A blank one is a line being typed: stored, but not counted or exported.
 export const isFilled = entry => /\S/.test(entry.text)
 
+export const filledEntries = entries => without(entries, entry => !isFilled(entry))
+
 export function countProgress (entries) {
-  const filled = entries.filter(isFilled)
-  return { entryCount: filled.length, doneCount: filled.filter(entry => entry.done).length }
+  const progress = { entryCount: 0, doneCount: 0 }
+  for (const entry of entries) {
+    if (!isFilled(entry)) continue
+    progress.entryCount++
+    if (entry.done) progress.doneCount++
+  }
+  return progress
 }
 
 export function entriesProblem (entries) {

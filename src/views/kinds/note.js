@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native'
 
 import { DraftField } from '@components/draft-field'
+import { checklistActions } from '@core/checklists'
 import { type } from '@styles'
 
 import { newDraft } from './new-draft'
@@ -12,7 +13,10 @@ const NoteEditor = ({ id, firstInput }) => (
 export const note = {
   icon: 'text-box-outline',
   Editor: NoteEditor,
-  addOptions: [{ label: 'Note', start: newDraft('note') }]
+  addOptions: [{ label: 'Note', start: newDraft('note') }],
+  menuRows: ({ item, dispatch }) => [
+    { label: 'Convert to checklist', icon: 'checkbox-marked-outline', onPress: () => dispatch(checklistActions.convert(item.id)) }
+  ]
 }
 
 const styles = StyleSheet.create({

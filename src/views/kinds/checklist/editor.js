@@ -1,0 +1,38 @@
+import { useImperativeHandle, useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'react-redux'
+
+import { Problem } from '@components/problem'
+import { GUTTER } from '@styles'
+import { useDraftProblem, useWidgets } from '@views/hooks'
+
+import { ControlsContext, createControls } from './controls'
+import { EntryList } from './entry-list'
+import { Progress } from './progress'
+import { StandInInput } from './stand-in-input'
+import { Toolbar } from './toolbar'
+
+const ListProblem = ({ id }) => <Problem message={useDraftProblem(id, 'checklist')} style={styles.problem} />
+
+export function ChecklistEditor ({ id, entryId, firstInput }) {
+  const store = useStore()
+  const { entryInput } = useWidgets()
+  const controls = useMemo(() => createControls(store, id), [store, id])
+  useImperativeHandle(firstInput, () => ({ focus: () => controls.run('add') }), [controls])
+  return (
+    <ControlsContext value={controls}>
+      <View style={styles.editor} {...entryInput.listProps(controls.run)}>
+        <StandInInput />
+        <Progress />
+        <EntryList foundId={entryId} />
+        <ListProblem id={id} />
+        <Toolbar />
+      </View>
+    </ControlsContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  editor: { flex: 1 },
+  problem: { paddingHorizontal: GUTTER }
+})

@@ -1,0 +1,75 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { shallowEqual, useSelector } from 'react-redux'
+
+import { IconButton } from '@components/icon-button'
+import { Tappable } from '@components/tappable'
+import { Text } from '@components/text'
+import { getCursor, getRowLookup } from '@core/checklists'
+import { isFilled } from '@core/rules/entries'
+import { colors, hairline, type } from '@styles'
+import { useWidgets } from '@views/hooks'
+
+import { ENTRY_COMMANDS, useControls } from './controls'
+import { DragHandle } from './drag-handle'
+import { EntryField } from './entry-field'
+import { INDENT, LINE_ROW, TEXT_PADDING } from './row-heights'
+
+const READER_ACTIONS = Object.entries(ENTRY_COMMANDS).map(([name, { label }]) => ({ name, label }))
+
+// A row reads its own entry, so that a tick or a key redraws no other.
+export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, liftedId, isFound }) {
+  const { id, run } = useControls()
+  const { entryInput } = useWidgets()
+  const row = useSelector(state => getRowLookup(state, id)(entryId), shallowEqual)
+  const cursor = useSelector(state => getCursor(state, id)?.entryId === entryId ? getCursor(state, id) : null)
+  if (!row) return null
+
+  const { text, done, depth, hasSunk, parentId } = row
+  const name = isFilled(row) ? text : 'Blank entry'
+  const readerProps = { accessibilityActions: READER_ACTIONS, onAccessibilityAction: event => run(event.nativeEvent.actionName, entryId) }
+  const isCarried = Boolean(parentId) && parentId === liftedId
+  return (
+    <View
+      testID={isFound ? 'found-entry' : 'entry'}
+      style={[styles.row, depth && styles.nested, cursor && styles.edited, isFound && styles.found, isLifted && styles.lifted, isCarried && styles.carried]}
+      {...entryInput.rowProps(command => run(command, entryId))}
+    >
+      <IconButton
+        role='checkbox'
+        aria-checked={done}
+        label={depth ? `${name}, sub-entry` : name}
+        icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={done ? colors.accent : colors.secondary}
+        style={styles.box}
+        onPress={() => run('toggle', entryId)}
+        {...readerProps}
+        {...entryInput.keepsFocus}
+      />
+      {cursor
+        ? <EntryField entryId={entryId} text={text} cursor={cursor} style={[styles.words, styles.field, done && styles.done]} />
+        : (
+          <Tappable label={`Edit ${name}`} style={styles.words} onPress={() => run('start', entryId)} {...readerProps} {...entryInput.keepsFocus}>
+            <Text style={done && styles.done}>{text || ' '}</Text>
+          </Tappable>
+          )}
+      {cursor && (
+        <IconButton {...ENTRY_COMMANDS.remove} size={20} color={colors.secondary} style={styles.box} onPress={() => run('remove', entryId)} {...entryInput.keepsFocus} />
+      )}
+      <DragHandle entryId={entryId} name={name} drag={hasSunk ? null : drag} />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: { ...hairline('Bottom'), flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: 6, backgroundColor: colors.ground },
+  nested: { paddingLeft: 6 + INDENT },
+  edited: { backgroundColor: colors.field },
+  found: { backgroundColor: colors.accentWash },
+  lifted: { backgroundColor: colors.rule },
+  carried: { opacity: 0.35 },
+  box: { minHeight: LINE_ROW },
+  words: { flex: 1, paddingVertical: TEXT_PADDING },
+  field: { lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
+  done: { color: colors.secondary, textDecorationLine: 'line-through' }
+})
