@@ -2,6 +2,7 @@
 const { expect } = require('@playwright/test')
 
 const MOVE_STEPS = 12
+const REST_MS = 150
 
 function createDriver (page) {
   const byRole = role => name => page.getByRole(role, { name, exact: typeof name === 'string' })
@@ -113,6 +114,8 @@ function createDriver (page) {
       await send('touchStart', at(0))
       await page.waitForTimeout(holdMs)
       for (let step = 1; step <= MOVE_STEPS; step++) await send('touchMove', at(step / MOVE_STEPS))
+      // Resting before the lift keeps it from being a fling, which would swallow the next tap.
+      await page.waitForTimeout(REST_MS)
       await send('touchEnd', [])
     },
 

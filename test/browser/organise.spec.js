@@ -11,7 +11,7 @@ test('check 1: create a folder', async ({ app }) => {
   await app.tap('Save')
   await expect(app.folderCard('Biology')).toBeVisible()
   await app.open()
-  await expect(app.button('Biology, green, 0 items')).toContainText('Biology0 items')
+  await expect(app.button('Biology, 0 items, green')).toContainText('Biology0 items')
   await expect(app.page.getByTestId('folder-colour')).toHaveCSS('background-color', 'rgb(46, 158, 79)')
   await expect(app.heading('Pinned')).toBeHidden()
 })
@@ -43,7 +43,7 @@ test('check 4: pin an item', async ({ app }) => {
   await app.page.getByRole('switch', { name: 'Pin' }).tap()
   await app.back()
   await app.back()
-  await app.tap('Cells, pinned Note')
+  await app.tap('Cells, Membranes, pinned Note')
   await expect(app.field('Note')).toHaveValue('Membranes')
 })
 
@@ -95,7 +95,7 @@ test('check 12: a long press deletes a folder and its photo file', async ({ app 
 })
 
 test('folders are renamed, recoloured and sorted, and Settings shares the sort', async ({ app }) => {
-  const cards = app.page.getByRole('button', { name: /0 items$/ })
+  const cards = app.page.getByRole('button', { name: /0 items, / })
   await app.createFolder('Week 2')
   await app.startInFolder('Draft')
   await app.tap('Folder options')
@@ -106,7 +106,7 @@ test('folders are renamed, recoloured and sorted, and Settings shares the sort',
   await app.tap('Save')
   await expect(app.heading('week 10')).toBeVisible()
   await app.back()
-  await expect(app.button('week 10, blue, 0 items')).toBeVisible()
+  await expect(app.button('week 10, 0 items, blue')).toBeVisible()
   await expect(cards).toHaveText([/week 10/, /Week 2/])
   await app.page.getByRole('radio', { name: 'Name' }).tap()
   await expect(cards).toHaveText([/Week 2/, /week 10/])
@@ -124,13 +124,13 @@ test('a swipe offers Pin and Delete without opening the item, and Undo brings it
   await app.startInFolder()
   await app.addNote({ title: 'Cells' })
   await swipeAndTap('Cells', 'Pin')
-  await expect(app.button(/^Cells, Note, pinned/)).toBeVisible()
+  await expect(app.button(/^Cells, .*Note, pinned$/)).toBeVisible()
   await app.open()
   await app.openFolder('Biology')
   await swipeAndTap('Cells', 'Delete')
   await expect(app.rows()).toHaveCount(0)
   await app.tap('Undo')
-  await expect(app.button(/^Cells, Note, pinned/)).toBeVisible()
+  await expect(app.button(/^Cells, .*Note, pinned$/)).toBeVisible()
 })
 
 test('an item moves to another folder', async ({ app }) => {

@@ -32,7 +32,7 @@ test('1: create a folder', async () => {
   await type('Folder name', 'Biology')
   await press('radio', 'Green')
   await tap('Save')
-  expect(await find('button', 'Biology, green, 0 items')).toHaveTextContent(/Biology0 items/)
+  expect(await find('button', 'Biology, 0 items, green')).toHaveTextContent(/Biology0 items/)
   expect(screen.getByTestId('folder-colour')).toHaveStyle({ backgroundColor: '#2E9E4F' })
 })
 
@@ -53,7 +53,7 @@ test('4: pin an item', async () => {
   await press('switch', 'Pin')
   await back()
   await back()
-  await tap('Cells, pinned Note')
+  await tap('Cells, Membranes, pinned Note')
   expect(await field('Note')).toHaveDisplayValue('Membranes')
 })
 

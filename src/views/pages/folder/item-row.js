@@ -20,7 +20,7 @@ import { SwipeRow } from './swipe-row'
 const Summary = ({ summary, time }) => (
   <View style={styles.words}>
     <View style={styles.line}>
-      <View style={styles.title}><Text variant='strong' numberOfLines={1} style={styles.fitted}>{summary.title}</Text></View>
+      <View style={styles.title}><Text variant='strong' numberOfLines={2} style={styles.fitted}>{summary.title}</Text></View>
       {summary.pinned && <Icon name='pin' size={18} color={colors.accent} />}
       <Text variant='meta'>{time}</Text>
     </View>
@@ -51,7 +51,8 @@ export const ItemRow = memo(({ summary, onOpen, onMove }) => {
   const remove = { label: 'Delete', icon: 'trash-can-outline', color: colors.accentDeep, onPress: () => dispatch(itemActions.remove(id)) }
   const move = { label: 'Move to folder', icon: 'folder-move-outline', onPress: () => onMove(id) }
   const showOptions = () => showMenu([pin, move, remove], { title })
-  const spoken = [title, kinds[type].label, pinned && 'pinned', progressOf(summary), summary.preview, ...tags, `updated ${time}`]
+  // What is shown comes first and in order, so that voice control can name the row.
+  const spoken = [title, time, summary.preview, progressOf(summary), ...tags, kinds[type].label, pinned && 'pinned']
 
   return (
     <SwipeRow actions={[pin, remove]}>

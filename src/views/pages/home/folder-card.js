@@ -17,7 +17,7 @@ export const FolderCard = memo(({ folder, columns, onOpen, onMenu }) => {
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Tappable
-        label={[folder.name, colourName, count].filter(Boolean).join(', ')}
+        label={[folder.name, count, colourName].filter(Boolean).join(', ')}
         style={styles.card}
         onPress={() => onOpen(['Folder', { folderId: folder.id }])}
         onLongPress={() => onMenu(folder)}

@@ -15,7 +15,7 @@ import { kindViews } from '@views/kinds'
 
 const PinnedCard = ({ summary, onPress }) => (
   <Tappable
-    label={compact([summary.title, `pinned ${kinds[summary.type].label}`, progressOf(summary)]).join(', ')}
+    label={compact([summary.title, progressOf(summary) ?? summary.preview, `pinned ${kinds[summary.type].label}`]).join(', ')}
     style={[styles.card, { borderLeftColor: summary.color }]}
     onPress={onPress}
   >
