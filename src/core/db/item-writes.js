@@ -59,7 +59,7 @@ export async function createItem (tx, fields) {
 
 // `before` is the item as last saved. Only what differs from it is written.
 export async function updateItem (tx, fields, before) {
-  const stored = await tx.get('SELECT num, pinnedAt, createdAt, updatedAt FROM item WHERE id = ?', [fields.id])
+  const stored = await tx.get('SELECT num, title, pinnedAt, createdAt, updatedAt FROM item WHERE id = ?', [fields.id])
   if (!stored) throw itemIsGone()
   const previous = normalise(before)
   const pinnedAt = fields.pinned ? stored.pinnedAt ?? tx.now : null
@@ -69,7 +69,8 @@ export async function updateItem (tx, fields, before) {
     return
   }
 
-  const isReindexed = changesSearchedText(item, previous)
+  // A default title holds a local time, so it can change with the time zone.
+  const isReindexed = changesSearchedText(item, previous) || shownTitle(item) !== stored.title
   if (isReindexed) await removeFromIndex(tx, [item.id])
   await updateRow(tx, 'item', item.id, toRow(item))
   if (item.body !== previous.body) await tx.run('UPDATE itemBody SET body = ? WHERE itemNum = ?', [item.body, stored.num])

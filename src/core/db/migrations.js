@@ -40,6 +40,7 @@ export const migrations = [[
   ) STRICT`,
   'CREATE INDEX itemInFolder ON item (folderId, pinned, updatedAt, num, id)',
   'CREATE INDEX itemByPin ON item (pinnedAt) WHERE pinned = 1',
+  'CREATE INDEX itemRecency ON item (num, updatedAt)',
   'CREATE INDEX itemByType ON item (type, fileSize)',
   `CREATE TABLE itemBody (
     itemNum INTEGER PRIMARY KEY REFERENCES item (num) ON DELETE CASCADE,

@@ -10,6 +10,7 @@ export const limits = {
   tagsPerItem: 10,
   entry: 2000,
   entriesPerList: 5000,
+  query: 1000,
   searchResults: 100,
   recentSearches: 10
 }

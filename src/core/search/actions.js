@@ -6,6 +6,8 @@ export const searchActions = {
   // Searches at once. Its value is the results.
   find: command('search/find'),
   found: event('search/found'),
+  // The index of the last row in view. Rows get their highlights and snippet as they near the screen.
+  reveal: command('search/reveal'),
 
   loadRecents: command('search/loadRecents'),
   recentsLoaded: event('search/recentsLoaded'),
