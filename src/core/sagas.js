@@ -1,5 +1,6 @@
 import { all } from 'redux-saga/effects'
 
+import { backupSagas } from './backup'
 import { captureSagas } from './capture'
 import { checklistSagas } from './checklists'
 import { dashboardSagas } from './dashboard'
@@ -16,6 +17,7 @@ import { startupSagas } from './startup'
 
 export function * rootSaga () {
   yield all([
+    ...backupSagas,
     ...captureSagas,
     ...checklistSagas,
     ...dashboardSagas,

@@ -5,7 +5,7 @@ import { createReducer } from '@core/utils'
 import { preferenceActions } from './actions'
 
 // Every value is a string, as in the preference table.
-const Preferences = Record({ sort: 'updated', audioRoute: 'speaker', cameraFolderId: '' })
+const Preferences = Record({ sort: 'updated', audioRoute: 'speaker', cameraFolderId: '', lastBackupAt: '' })
 
 export const preferencesReducer = createReducer(Preferences(), {
   [preferenceActions.loaded]: (_, values) => Preferences(values),

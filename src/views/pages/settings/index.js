@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { BackupRows } from '@components/backup-rows'
 import { ListRow } from '@components/list-row'
 import { PrivacyStatement } from '@components/privacy-statement'
 import { SectionTitle } from '@components/section-title'
@@ -19,6 +20,8 @@ export function SettingsScreen () {
       <ScrollView>
         <SectionTitle title='Default sort'><SortControl label='Default sort' /></SectionTitle>
         <ListRow icon='history' title='Clear recent searches' onPress={() => dispatch(searchActions.forgetRecents())} />
+        <SectionTitle title='Backup' />
+        <BackupRows />
         <SectionTitle title='Privacy' />
         <PrivacyStatement />
         <SectionTitle title='About' />

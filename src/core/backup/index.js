@@ -1,0 +1,3 @@
+export { backupActions } from './actions'
+export { restoreBackup } from './restore'
+export { backupSagas } from './sagas'

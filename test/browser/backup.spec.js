@@ -1,0 +1,75 @@
+const { execFileSync } = require('child_process')
+const fs = require('fs')
+
+const { createDriver } = require('./driver')
+const { test, expect } = require('./support')
+
+const FIXTURE = require.resolve('../fixtures/backup-format-1.zip')
+
+async function pickBackup (app, file) {
+  await app.tab('Settings')
+  await app.pickFiles(file, () => app.tap(/^Restore/))
+}
+
+const confirmRestore = app => app.dialog('Restore this backup?').getByRole('button', { name: 'Restore' }).tap()
+
+test('a backup is downloaded, and restores in another browser profile', async ({ app, page, browser, contextOptions }, testInfo) => {
+  await app.startInFolder()
+  await app.addNote({ title: 'Cells', body: 'mitochondria', tags: ['exam'] })
+  await app.addPhotos([await app.picture(), await app.picture({ width: 200 })])
+  await expect(app.rows()).toHaveCount(3)
+  await app.back()
+  await app.tab('Settings')
+  await expect(app.text('No backup yet')).toBeVisible()
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/^Back up/)])
+  expect(download.suggestedFilename()).toMatch(/^Organizer backup \d{4}-\d\d-\d\d \d\d\.\d\d\.zip$/)
+  const zip = testInfo.outputPath('backup.zip')
+  await download.saveAs(zip)
+  expect(execFileSync('unzip', ['-t', zip], { encoding: 'utf8' })).toContain('No errors detected')
+  await expect(app.text('Backed up 3 items')).toBeVisible()
+  await expect(app.text(/^Last backup: /)).toBeVisible()
+
+  const context = await browser.newContext(contextOptions)
+  const other = createDriver(await context.newPage())
+  await other.open()
+  await pickBackup(other, zip)
+  await expect(other.text(/1 folder, 3 items and 2 files/)).toBeVisible()
+  await confirmRestore(other)
+  await expect(other.text('3 items added')).toBeVisible()
+  await pickBackup(other, zip)
+  await confirmRestore(other)
+  await expect(other.text('Everything in this backup is already here')).toBeVisible()
+  expect(await other.storedFiles('media')).toHaveLength(2)
+  await expect.poll(() => other.storedFiles('scratch')).toEqual([])
+
+  await other.open()
+  await other.openFolder('Biology')
+  await other.row('Photo').first().tap()
+  await expect.poll(() => other.page.evaluate(() => [...document.images].some(image => image.src.startsWith('blob:') && image.naturalHeight === 300))).toBe(true)
+  await context.close()
+})
+
+test('a backup that was unpacked and zipped again restores', async ({ app }, testInfo) => {
+  const cwd = testInfo.outputPath()
+  execFileSync('unzip', ['-q', FIXTURE, '-d', 'My backup'], { cwd })
+  execFileSync('zip', ['-qr', 'again.zip', 'My backup'], { cwd })
+  await pickBackup(app, `${cwd}/again.zip`)
+  await confirmRestore(app)
+  await expect(app.text('6 items added')).toBeVisible()
+  await app.tab('Search')
+  await app.search('goggles')
+  await expect(app.results()).toContainText(['Lab'])
+})
+
+test('a foreign or cut-short file is refused, and declining changes nothing', async ({ app }) => {
+  const zipOf = buffer => ({ name: 'backup.zip', mimeType: 'application/zip', buffer })
+  await pickBackup(app, zipOf(Buffer.from('These are my holiday plans, and no zip at all.')))
+  await expect(app.text(/^This file is not a backup/)).toBeVisible()
+  await pickBackup(app, zipOf(fs.readFileSync(FIXTURE).subarray(0, -100)))
+  await expect(app.text(/^This zip is cut short/)).toBeVisible()
+  await pickBackup(app, FIXTURE)
+  await app.dialog('Restore this backup?').getByRole('button', { name: 'Cancel' }).tap()
+  await app.tab('Home')
+  await expect(app.text('No folders yet')).toBeVisible()
+  await expect.poll(() => app.storedFiles('scratch')).toEqual([])
+})
