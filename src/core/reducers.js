@@ -10,9 +10,10 @@ import { preferencesReducer } from './preferences'
 import { promptsReducer } from './prompts'
 import { searchReducer } from './search'
 import { startupReducer } from './startup'
+import { storageActions, storageReducer } from './storage'
 import { revisionReducer } from './utils'
 
-export const rootReducer = combineReducers({
+const featuresReducer = combineReducers({
   browsing: browsingReducer,
   checklists: checklistsReducer,
   dashboard: dashboardReducer,
@@ -25,5 +26,14 @@ export const rootReducer = combineReducers({
   prompts: promptsReducer,
   revision: revisionReducer,
   search: searchReducer,
-  startup: startupReducer
+  startup: startupReducer,
+  storage: storageReducer
 })
+
+// Nothing of a library stays in memory once it is erased or set aside.
+const OUTLIVES_LIBRARY = ['prompts', 'startup']
+
+export const rootReducer = (state, action) => featuresReducer(
+  action.type === `${storageActions.libraryLeft}` ? state.filter((_, key) => OUTLIVES_LIBRARY.includes(key)) : state,
+  action
+)

@@ -14,6 +14,7 @@ import { preferenceSagas } from './preferences'
 import { promptSagas } from './prompts'
 import { searchSagas } from './search'
 import { startupSagas } from './startup'
+import { storageSagas } from './storage'
 
 export function * rootSaga () {
   yield all([
@@ -30,6 +31,7 @@ export function * rootSaga () {
     ...preferenceSagas,
     ...promptSagas,
     ...searchSagas,
-    ...startupSagas
+    ...startupSagas,
+    ...storageSagas
   ])
 }

@@ -3,6 +3,7 @@ const { randomUUID } = require('crypto')
 
 const { createDocuments } = require('./documents')
 const { createFiles } = require('./files')
+const { createPhotos } = require('./photos')
 const { createSqlite } = require('./sqlite')
 
 function createLifecycle () {
@@ -22,6 +23,7 @@ const createServices = directory => ({
   sqlite: createSqlite(directory),
   files: createFiles(directory),
   documents: createDocuments(directory, createFiles(directory)),
+  photos: createPhotos(createFiles(directory)),
   clock: { now: Date.now },
   ids: { newId: () => randomUUID() },
   lifecycle: createLifecycle(),

@@ -26,7 +26,9 @@ function createSqlite (directory) {
           // Some pragmas act when they are prepared.
           if (!sql.startsWith('PRAGMA')) statements.set(sql, statement)
           if (statement.reader) return statement.all(params)
-          statement.run(params)
+          // run() takes one step, and this pragma frees one page a step.
+          if (sql.startsWith('PRAGMA incremental_vacuum')) database.exec(sql)
+          else statement.run(params)
           return []
         },
         close: async () => database.close()

@@ -80,7 +80,22 @@ export const migrations = [[
 
   'CREATE TABLE recentSearch (query TEXT PRIMARY KEY NOT NULL, at INTEGER NOT NULL) STRICT',
   'CREATE TABLE preference (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL) STRICT',
-  'CREATE TABLE looseFile (path TEXT PRIMARY KEY NOT NULL) STRICT',
+  'CREATE TABLE looseFile (path TEXT PRIMARY KEY NOT NULL, origin TEXT) STRICT',
+  'CREATE TABLE sparePages (id INTEGER PRIMARY KEY, filler BLOB NOT NULL) STRICT',
+
+  'CREATE TABLE removals (count INTEGER NOT NULL, cleaned INTEGER NOT NULL, rewritten INTEGER NOT NULL) STRICT',
+  'INSERT INTO removals VALUES (0, 0, 0)',
+  ...Object.entries({
+    folderGone: 'DELETE ON folder',
+    nameCut: 'UPDATE OF name ON folder WHEN new.name <> old.name',
+    itemGone: 'DELETE ON item',
+    headingCut: 'UPDATE OF title, url ON item WHEN new.title <> old.title OR new.url IS NOT old.url',
+    bodyCut: 'UPDATE OF body ON itemBody WHEN substr(new.body, 1, length(old.body)) <> old.body',
+    entryGone: 'DELETE ON checklistEntry',
+    entryCut: 'UPDATE OF text ON checklistEntry WHEN substr(new.text, 1, length(old.text)) <> old.text',
+    tagGone: 'DELETE ON itemTag',
+    searchesGone: 'DELETE ON recentSearch WHEN NOT EXISTS (SELECT 1 FROM recentSearch)'
+  }).map(([name, change]) => `CREATE TRIGGER ${name} AFTER ${change} BEGIN UPDATE removals SET count = count + 1; END`),
 
   `CREATE TRIGGER itemAdded AFTER INSERT ON item BEGIN
     UPDATE folder SET itemCount = itemCount + 1 WHERE id = new.folderId;
@@ -98,12 +113,17 @@ export const migrations = [[
   END`
 ]]
 
-// Runs inside one transaction, so an upgrade happens whole or not at all.
-export async function migrate (tx, steps = migrations) {
+export async function readFormat (tx, newest = migrations.length) {
   const { user_version: format } = await tx.get('PRAGMA user_version')
-  if (format > steps.length) {
+  if (format > newest) {
     throw new AppError(errorCodes.NEWER_FORMAT, 'A newer version of the app wrote this library. Update the app to open it.')
   }
+  return format
+}
+
+// Runs inside one transaction, so an upgrade happens whole or not at all.
+export async function migrate (tx, steps = migrations) {
+  const format = await readFormat(tx, steps.length)
   if (format === steps.length) return
   for (const statement of steps.slice(format).flat()) await tx.run(statement)
   await tx.run(`PRAGMA user_version = ${steps.length}`)

@@ -15,3 +15,5 @@ export async function rememberSearch (tx, query) {
 }
 
 export const forgetSearches = tx => tx.run('DELETE FROM recentSearch')
+
+export const forgetSearch = (tx, query) => tx.run('DELETE FROM recentSearch WHERE query = ?', [query])

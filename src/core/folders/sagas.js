@@ -4,7 +4,7 @@ import { deleteFolder, readFolder, saveFolder } from '@core/db/folders'
 import { removeLooseFiles } from '@core/media'
 import { confirm } from '@core/prompts'
 import { plural } from '@core/rules/wording'
-import { onFirst, read, write } from '@core/utils'
+import { free, isFull, onFirst, read, refusal, write } from '@core/utils'
 
 import { folderActions } from './actions'
 import { folderList } from './list'
@@ -17,6 +17,14 @@ function * confirmDiscard () {
   return yield confirm({ title: 'Discard this name?', message: 'It has not been saved.', verb: 'Discard' })
 }
 
+function * deleteWhole (id) {
+  try {
+    return yield free(deleteFolder, id)
+  } catch (error) {
+    throw isFull(error) ? refusal('Storage is too full to delete this folder at once. Delete some of its items first.') : error
+  }
+}
+
 function * removeFolder (id) {
   const { name, itemCount } = yield read(readFolder, id)
   const isConfirmed = yield confirm({
@@ -24,7 +32,7 @@ function * removeFolder (id) {
     message: `It holds ${plural(itemCount, 'item')}. This cannot be undone.`,
     verb: 'Delete'
   })
-  if (isConfirmed) yield call(removeLooseFiles, yield write(deleteFolder, id))
+  if (isConfirmed) yield call(removeLooseFiles, yield call(deleteWhole, id))
   return isConfirmed
 }
 

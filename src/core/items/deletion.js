@@ -5,12 +5,12 @@ import { deleteItem, undoDeletion } from '@core/db/item-writes'
 import { kinds } from '@core/kinds'
 import { removeLooseFiles } from '@core/media'
 import { failureMessage, offer } from '@core/notices'
-import { describeError, write } from '@core/utils'
+import { describeError, free, write } from '@core/utils'
 
 import { itemActions } from './actions'
 
 export function * removeItem (id) {
-  yield put(itemActions.removed(yield write(deleteItem, id)))
+  yield put(itemActions.removed(yield free(deleteItem, id)))
 }
 
 export function * offerUndo (deletion) {

@@ -1,2 +1,2 @@
 export { mediaActions } from './actions'
-export { mediaSagas, removeLooseFiles } from './sagas'
+export { MEDIA_FOLDER, mediaSagas, removeLooseFiles } from './sagas'

@@ -1,14 +1,30 @@
-import { unmarkLoose } from '@core/db/loose-files'
-import { onEvery, service } from '@core/utils'
+import { call } from 'redux-saga/effects'
+
+import { findLoose, unmarkLoose } from '@core/db/loose-files'
+import { onEvery, read, service } from '@core/utils'
 
 import { mediaActions } from './actions'
 
-// A file that cannot be removed now stays marked, and the next launch tries again.
+export const MEDIA_FOLDER = 'media'
+
+function * clearFile ({ path, origin }) {
+  const hasArrived = origin !== null && (yield service('files', 'size', origin)) === null && (yield service('files', 'size', path)) !== null
+  if (hasArrived) yield service('files', 'move', path, origin)
+  else yield service('files', 'remove', path)
+}
+
+// Spares a file that an item has claimed again. One that cannot be cleared now stays marked for the next launch.
 export function * removeLooseFiles (paths) {
   if (!paths.length) return
   try {
-    for (const path of paths) yield service('files', 'remove', path)
-    yield service('db', 'write', unmarkLoose, paths)
+    const cleared = []
+    for (const file of yield read(findLoose, paths)) {
+      try {
+        yield call(clearFile, file)
+        cleared.push(file.path)
+      } catch {}
+    }
+    yield service('db', 'free', unmarkLoose, cleared)
   } catch {}
 }
 

@@ -4,7 +4,7 @@ import { forgetSearches, listRecentSearches, rememberSearch } from '@core/db/rec
 import { DESCRIBED_AT_ONCE, describeResults, searchItems } from '@core/db/search-query'
 import { notify } from '@core/notices'
 import { oneLine, storable } from '@core/rules/text'
-import { onEvery, onLatest, read, write } from '@core/utils'
+import { free, onEvery, onLatest, read, write } from '@core/utils'
 
 import { searchActions } from './actions'
 import { getSearch } from './reducer'
@@ -50,7 +50,7 @@ function * remember (typed) {
 }
 
 function * forgetRecents () {
-  yield write(forgetSearches)
+  yield free(forgetSearches)
   yield notify('Recent searches cleared')
 }
 

@@ -1,8 +1,15 @@
 import { buffers, eventChannel } from 'redux-saga'
-import { getContext, put, select, take } from 'redux-saga/effects'
+import { fork, getContext, put, putResolve, select, take } from 'redux-saga/effects'
 
 import { draftActions, getHasUnsavedWork } from '@core/drafts'
+import { storageActions } from '@core/storage'
 import { libraryChanged, service } from '@core/utils'
+
+// No one is waiting for the screen now.
+function * settleDown () {
+  yield putResolve(draftActions.saveAll())
+  yield put(storageActions.cleanUp({ isThorough: true }))
+}
 
 export function * followLifecycle () {
   const lifecycle = yield getContext('lifecycle')
@@ -10,7 +17,7 @@ export function * followLifecycle () {
   try {
     while (true) {
       // The day or the time zone may have changed while the app was away, so screens read again.
-      yield put((yield take(changes)) === 'background' ? draftActions.saveAll() : libraryChanged())
+      yield (yield take(changes)) === 'background' ? fork(settleDown) : put(libraryChanged())
     }
   } finally {
     changes.close()

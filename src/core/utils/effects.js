@@ -13,9 +13,14 @@ export const now = () => service('clock', 'now')
 // `query` is a function of core/db, called as query(tx, ...args).
 export const read = (query, ...args) => service('db', 'read', query, ...args)
 
-// Like read, in one transaction. Screens hear of it once it has committed.
-export const write = (change, ...args) => call(function * () {
-  const result = yield service('db', 'write', change, ...args)
+const announced = method => (change, ...args) => call(function * () {
+  const result = yield service('db', method, change, ...args)
   yield put(libraryChanged())
   return result
 })
+
+// Like read, in one transaction. Screens hear of it once it has committed.
+export const write = announced('write')
+
+// Like write, for a deletion. It also works when storage is full.
+export const free = announced('free')

@@ -23,12 +23,18 @@ export const refusal = message => new AppError(errorCodes.REFUSED, message)
 export const storageFull = () => new AppError(errorCodes.STORAGE_FULL, 'storage is full')
 
 // SQLite and the phones' file libraries report a full disk by text alone.
-const FULL_DISK = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space|QuotaExceeded/i
+const FULL_DISK = /disk is full|SQLITE_FULL|SQLITE_IOERR_SHMSIZE|ENOSPC|no space left|enough space|out of space|QuotaExceeded/i
+const CORRUPTION = /disk image is malformed|malformed database schema|file is not a database|SQLITE_CORRUPT|vtable constructor failed/
 
 export function describeError (error) {
   if (error instanceof AppError) return { code: error.code, message: error.message }
   if (FULL_DISK.test(`${error.name} ${error.code} ${error.message}`)) {
     return { code: errorCodes.STORAGE_FULL, message: 'storage is full' }
   }
+  if (CORRUPTION.test(`${error.code} ${error.message}`)) {
+    return { code: errorCodes.DAMAGED, message: 'the library is damaged. Run Check library in Settings.' }
+  }
   return { code: errorCodes.FAILED, message: error.message || 'an unknown error' }
 }
+
+export const isFull = error => describeError(error).code === errorCodes.STORAGE_FULL

@@ -1,6 +1,6 @@
 export { command, commandMiddleware, createReducer, event } from './actions'
-export { newId, now, read, service, write } from './effects'
-export { AppError, describeError, errorCodes, refusal } from './errors'
+export { free, newId, now, read, service, write } from './effects'
+export { AppError, describeError, errorCodes, isFull, refusal } from './errors'
 export { inTurn, onEvery, onFirst, onLatest } from './guard'
 export { getRevision, libraryChanged, revisionReducer, workFailed } from './news'
 export { createPagedList } from './paged-list'

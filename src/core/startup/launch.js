@@ -1,0 +1,42 @@
+import { call, put } from 'redux-saga/effects'
+
+import { recoverCameraPhotos } from '@core/capture'
+import { listLoose } from '@core/db/loose-files'
+import { removeLooseFiles } from '@core/media'
+import { openLibrary } from '@core/storage'
+import { describeError, read, service } from '@core/utils'
+
+import { startupActions } from './actions'
+
+// Gives the loose files, read before any screen can mark one that is on its way in.
+export function * openOrExplain () {
+  try {
+    yield call(openLibrary)
+    const loosePaths = yield read(listLoose)
+    yield put(startupActions.opened())
+    return loosePaths
+  } catch (error) {
+    yield put(startupActions.failed(describeError(error)))
+    throw error
+  }
+}
+
+// Finishes what a kill interrupted. A chore that fails is left for the next launch, and does not stop the others.
+export function * tidyUp (loosePaths) {
+  const chores = [
+    call(removeLooseFiles, loosePaths),
+    call(recoverCameraPhotos),
+    service('files', 'clearScratch'),
+    service('db', 'fillReserve'),
+    service('sqlite', 'requestPersistence')
+  ]
+  for (const chore of chores) {
+    try {
+      yield chore
+    } catch {}
+  }
+}
+
+export function * launch () {
+  yield call(tidyUp, yield call(openOrExplain))
+}

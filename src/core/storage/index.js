@@ -1,0 +1,5 @@
+export { storageActions } from './actions'
+export { beginErasing, beginSettingAside } from './leaving'
+export { openLibrary } from './opening'
+export { getSpace, storageReducer } from './reducer'
+export { storageSagas } from './sagas'
