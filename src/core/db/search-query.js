@@ -9,10 +9,8 @@ import { parseTagNames, TAG_NAMES } from './tags'
 
 export const DESCRIBED_AT_ONCE = 20
 
-// `ranked` yields item numbers in order. Only the rows that are shown are joined, and they cross to JS as one value.
-const resultsOf = ranked => `
-  SELECT json_group_array(json_array(num, item.id, folderId, type, title, name, color)) AS rows
-  FROM (${ranked}) CROSS JOIN item USING (num) CROSS JOIN folder ON folder.id = folderId`
+// `ranked` yields item numbers in order. The rows cross to JS as one value, which is much quicker than one by one.
+const resultsOf = ranked => `SELECT json_group_array(json_object('num', num, 'title', title)) AS rows FROM (${ranked}) CROSS JOIN item USING (num)`
 
 // No title that is longer than the hundredth can be among the first hundred, so the scan stops there.
 const BY_TITLE = resultsOf(`
@@ -27,39 +25,45 @@ const BY_TEXT = resultsOf(`
   WHERE searchText MATCH ? AND +searchText.rowid NOT IN (SELECT value FROM json_each(?))
   ORDER BY bm25(searchText, 5, 1), updatedAt DESC, num DESC LIMIT CAST(? AS INTEGER)`)
 
-const CONTENTS = `
-  SELECT body, url, ${TAG_NAMES} AS tags, iif(entryCount, (
+const DETAILS = `
+  SELECT item.id, folderId, item.type, name AS folderName, color, body, url, nullif(${TAG_NAMES}, '[]') AS tags, iif(entryCount, (
     SELECT json_group_array(json_object('id', id, 'text', text))
     FROM (SELECT id, text FROM checklistEntry WHERE itemId = item.id ORDER BY position)
-  ), '[]') AS checklist
-  FROM json_each(?) wanted LEFT JOIN item ON num = wanted.value LEFT JOIN itemBody ON itemNum = num`
+  ), NULL) AS entries
+  FROM json_each(?) wanted LEFT JOIN item ON num = wanted.value LEFT JOIN itemBody ON itemNum = num LEFT JOIN folder ON folder.id = folderId`
 
-async function readResults (tx, sql, params) {
-  return JSON.parse((await tx.get(sql, params)).rows)
-    .map(([num, id, folderId, type, title, folderName, color]) => ({ num, id, folderId, type, title, folderName, color }))
-}
+const numbersOf = results => JSON.stringify(results.map(result => result.num))
+const readResults = async (tx, sql, params) => JSON.parse((await tx.get(sql, params)).rows)
 
-function describe (result, row, { mark, locate, snippetAt }) {
-  const item = { body: row.body ?? '', url: row.url, checklist: JSON.parse(row.checklist) }
-  const content = kinds[result.type].content(item)
-  const tags = parseTagNames(row.tags).map(name => `#${name}`).join(' ')
-  const found = locate([...item.checklist.length ? item.checklist : [{ text: content }], { text: tags }])
+function describe (result, { id, folderId, type, folderName, color, body, url, tags, entries }, { mark, locate, snippetAt }) {
+  if (!id) return result
+  const checklist = entries ? JSON.parse(entries) : []
+  const content = kinds[type].content({ body, url, checklist })
+  const passages = entries ? checklist : [{ text: content }]
+  if (tags) passages.push({ text: parseTagNames(tags).map(name => `#${name}`).join(' ') })
+  const found = locate(passages)
   return {
-    ...result,
+    num: result.num,
+    title: result.title,
+    id,
+    folderId,
+    type,
+    folderName,
+    color,
     titleParts: mark(result.title),
-    snippet: found ? snippetAt(found.passage.text, found.at) : snippetAt(content, 0),
+    snippet: found ? snippetAt(found.passage.text, found.range) : snippetAt(content),
     entryId: found?.passage.id ?? null
   }
 }
 
 async function describeAll (tx, terms, results) {
   if (!results.length) return []
-  const rows = await tx.all(CONTENTS, [JSON.stringify(results.map(result => result.num))])
+  const rows = await tx.all(DETAILS, [numbersOf(results)])
   const highlighter = createHighlighter(terms)
   return results.map((result, index) => describe(result, rows[index], highlighter))
 }
 
-// Adds titleParts, snippet and entryId, which need the items' text and so are made only for rows in view.
+// A result starts as { num, title }. The rest needs the item's text, and so is added only for rows in view.
 export const describeResults = (tx, query, results) => describeAll(tx, parseQuery(query), results)
 
 // Items whose title has every word come first, the shortest title leading; then the rest, by BM25.
@@ -72,6 +76,6 @@ export async function searchItems (tx, query) {
   const match = toMatchExpression(terms)
   const results = await readResults(tx, BY_TITLE, [match, match])
   const room = limits.searchResults - results.length
-  if (room) results.push(...await readResults(tx, BY_TEXT, [match, JSON.stringify(results.map(result => result.num)), room]))
+  if (room) results.push(...await readResults(tx, BY_TEXT, [match, numbersOf(results), room]))
   return [...await describeAll(tx, terms, results.slice(0, DESCRIBED_AT_ONCE)), ...results.slice(DESCRIBED_AT_ONCE)]
 }

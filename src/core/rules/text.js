@@ -12,7 +12,7 @@ export const shorten = (text, limit) => [...text.slice(0, limit * 2)].slice(0, l
 // SQLite ends text at a NUL, and UTF-8 cannot hold half of a surrogate pair.
 export const storable = text => text.replace(/\0/g, '').replace(LONE_SURROGATE, '\ufffd')
 
-export const oneLine = text => text.replace(/\s+/g, ' ').trim()
+export const oneLine = text => text.replace(/\s\s+|[^\S ]/g, ' ').trim()
 
 // Copying from a page or a chat brings along marks that cannot be seen.
 export const withoutInvisibles = text => text.replace(INVISIBLE, '')

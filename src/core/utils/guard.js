@@ -20,16 +20,19 @@ const guard = (worker, { lead = 'Something went wrong', isQuiet = false } = {}) 
   }
 }
 
-export const onEvery = (pattern, worker, options) => takeEvery(pattern, guard(worker, options))
+// Every action is tried against every watcher, and a plain string is the quickest pattern.
+const typesOf = pattern => Array.isArray(pattern) ? pattern.map(String) : String(pattern)
+
+export const onEvery = (pattern, worker, options) => takeEvery(typesOf(pattern), guard(worker, options))
 
 // For reads: a newer request cancels the one under way.
-export const onLatest = (pattern, worker, options) => takeLatest(pattern, guard(worker, options))
+export const onLatest = (pattern, worker, options) => takeLatest(typesOf(pattern), guard(worker, options))
 
 // For work that a double tap must not start twice.
 export const onFirst = (pattern, worker, options) => fork(function * () {
   let task
   while (true) {
-    const action = yield take(pattern)
+    const action = yield take(typesOf(pattern))
     if (task?.isRunning()) settle(action, CANCELLED)
     else task = yield fork(guard(worker, options), action)
   }

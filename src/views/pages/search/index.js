@@ -39,6 +39,7 @@ function Results ({ results }) {
   return (
     <FlatList
       data={results}
+      keyExtractor={result => `${result.num}`}
       windowSize={5}
       keyboardShouldPersistTaps='handled'
       onViewableItemsChanged={reveal}
