@@ -1,13 +1,16 @@
 import { combineReducers } from 'redux-immutable'
 
 import { checklistsReducer } from './checklists'
+import { pdfOnTrialReducer } from './capture'
 import { dashboardReducer } from './dashboard'
 import { draftsReducer } from './drafts'
 import { folderList } from './folders'
 import { browsingReducer, itemList, pinnedList } from './items'
 import { noticesReducer } from './notices'
+import { playbackReducer, positionReducer } from './playback'
 import { preferencesReducer } from './preferences'
 import { promptsReducer } from './prompts'
+import { meterReducer, recorderPhaseReducer } from './recorder'
 import { searchReducer } from './search'
 import { startupReducer } from './startup'
 import { storageActions, storageReducer } from './storage'
@@ -20,10 +23,15 @@ const featuresReducer = combineReducers({
   drafts: draftsReducer,
   folderList: folderList.reducer,
   itemList: itemList.reducer,
+  meter: meterReducer,
   notice: noticesReducer,
+  pdfOnTrial: pdfOnTrialReducer,
   pinnedList: pinnedList.reducer,
+  playback: playbackReducer,
+  position: positionReducer,
   preferences: preferencesReducer,
   prompts: promptsReducer,
+  recorderPhase: recorderPhaseReducer,
   revision: revisionReducer,
   search: searchReducer,
   startup: startupReducer,

@@ -10,8 +10,10 @@ import { folderSagas } from './folders'
 import { itemSagas } from './items'
 import { mediaSagas } from './media'
 import { noticeSagas } from './notices'
+import { playbackSagas } from './playback'
 import { preferenceSagas } from './preferences'
 import { promptSagas } from './prompts'
+import { recorderSagas } from './recorder'
 import { searchSagas } from './search'
 import { startupSagas } from './startup'
 import { storageSagas } from './storage'
@@ -28,8 +30,10 @@ export function * rootSaga () {
     ...itemSagas,
     ...mediaSagas,
     ...noticeSagas,
+    ...playbackSagas,
     ...preferenceSagas,
     ...promptSagas,
+    ...recorderSagas,
     ...searchSagas,
     ...startupSagas,
     ...storageSagas

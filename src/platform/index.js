@@ -6,9 +6,13 @@ import { newId } from './ids'
 import { lifecycle } from './lifecycle'
 import { links } from './links'
 import { ModalLayer } from './modal-layer'
+import { PdfView } from './pdf-view'
 import { permissions } from './permissions'
 import { photos } from './photos'
+import { player } from './player'
+import { Slider } from './player/slider'
 import { printer } from './printer'
+import { recorder } from './recorder'
 import { SheetInput } from './sheet-input'
 import { sqlite } from './sqlite'
 
@@ -22,7 +26,9 @@ export const services = {
   links,
   permissions,
   photos,
+  player,
   printer,
+  recorder,
   sqlite
 }
 
@@ -30,5 +36,7 @@ export const services = {
 export const widgets = {
   entryInput,
   ModalLayer,
-  SheetInput
+  PdfView,
+  SheetInput,
+  Slider
 }

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider, useSelector } from 'react-redux'
 
 import { CrashBoundary } from '@components/crash-boundary'
+import { PdfTrial } from '@components/pdf-trial'
 import { Prompt } from '@components/prompt'
 import { Snackbar } from '@components/snackbar'
 import { getStartup } from '@core/startup'
@@ -24,6 +25,7 @@ function App () {
   if (!hasFonts && !fontError) return null
   return (
     <CrashBoundary>
+      <PdfTrial />
       {isOpen && <Routes />}
       {failure && <RecoveryScreen failure={failure} />}
       <Snackbar />

@@ -9,6 +9,7 @@ import { FolderScreen } from '@pages/folder'
 import { HomeScreen } from '@pages/home'
 import { ItemScreen } from '@pages/item'
 import { LicencesScreen } from '@pages/licences'
+import { RecorderScreen } from '@pages/recorder'
 import { SearchScreen } from '@pages/search'
 import { SettingsScreen } from '@pages/settings'
 import { navigationTheme } from '@styles/themes'
@@ -38,6 +39,7 @@ export const Routes = () => (
       <Stack.Screen name='Tabs' component={Tabs} />
       <Stack.Screen name='Folder' component={FolderScreen} />
       <Stack.Screen name='Item' component={ItemScreen} />
+      <Stack.Screen name='Recorder' component={RecorderScreen} />
       <Stack.Screen name='Licences' component={LicencesScreen} />
     </Stack.Navigator>
   </NavigationContainer>

@@ -1,5 +1,6 @@
 export { captureActions } from './actions'
 export { addFileItem } from './file-items'
+export { getPdfOnTrial, pdfOnTrialReducer, UNREADABLE_PDF } from './pdfs'
 export { recoverCameraPhotos } from './photos'
 export { explainDenial, keepTrying } from './questions'
 export { captureSagas } from './sagas'

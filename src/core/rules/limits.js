@@ -11,6 +11,9 @@ export const limits = {
   entry: 2000,
   entriesPerList: 5000,
   query: 1000,
+  pdfBytes: 200 * 1000 * 1000,
+  shortestRecordingMs: 1000,
+  longestRecordingMs: 2 * 60 * 60 * 1000,
   searchResults: 100,
   recentSearches: 10
 }

@@ -1,8 +1,9 @@
-import { call, put } from 'redux-saga/effects'
+import { call, put, putResolve } from 'redux-saga/effects'
 
 import { recoverCameraPhotos } from '@core/capture'
 import { listLoose } from '@core/db/loose-files'
 import { removeLooseFiles } from '@core/media'
+import { recorderActions } from '@core/recorder'
 import { openLibrary } from '@core/storage'
 import { describeError, read, service } from '@core/utils'
 
@@ -25,6 +26,7 @@ export function * openOrExplain () {
 export function * tidyUp (loosePaths) {
   const chores = [
     call(removeLooseFiles, loosePaths),
+    putResolve(recorderActions.recover()),
     call(recoverCameraPhotos),
     service('files', 'clearScratch'),
     service('db', 'fillReserve'),

@@ -1,0 +1,3 @@
+export { recorderActions } from './actions'
+export { getMeter, getRecorderPhase, meterReducer, recorderPhaseReducer } from './reducer'
+export { recorderSagas } from './sagas'

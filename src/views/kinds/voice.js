@@ -1,1 +1,0 @@
-export const voice = { icon: 'microphone-outline', addOptions: [] }
