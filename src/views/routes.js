@@ -12,6 +12,7 @@ import { LicencesScreen } from '@pages/licences'
 import { RecorderScreen } from '@pages/recorder'
 import { SearchScreen } from '@pages/search'
 import { SettingsScreen } from '@pages/settings'
+import { StorageScreen } from '@pages/storage'
 import { navigationTheme } from '@styles/themes'
 
 const Stack = createNativeStackNavigator()
@@ -40,6 +41,7 @@ export const Routes = () => (
       <Stack.Screen name='Folder' component={FolderScreen} />
       <Stack.Screen name='Item' component={ItemScreen} />
       <Stack.Screen name='Recorder' component={RecorderScreen} />
+      <Stack.Screen name='Storage' component={StorageScreen} />
       <Stack.Screen name='Licences' component={LicencesScreen} />
     </Stack.Navigator>
   </NavigationContainer>

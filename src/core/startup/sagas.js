@@ -7,7 +7,7 @@ import { onEvery, onFirst, onLatest, service } from '@core/utils'
 import { startupActions } from './actions'
 import { launch } from './launch'
 import { followLifecycle, guardExit } from './lifecycle'
-import { eraseEverything, startEmpty } from './starting-over'
+import { eraseEverything, restoreInstead, startEmpty } from './starting-over'
 
 function * shutDown () {
   yield putResolve(draftActions.saveAll())
@@ -20,5 +20,6 @@ export const startupSagas = [
   onEvery([draftActions.changed, draftActions.saved, draftActions.dropped, storageActions.libraryLeft], guardExit),
   onFirst(startupActions.eraseEverything, eraseEverything, { lead: 'Not erased' }),
   onFirst(startupActions.startEmpty, startEmpty, { lead: 'No new library' }),
+  onFirst(startupActions.restoreInstead, restoreInstead, { lead: 'Not restored' }),
   onEvery(startupActions.shutDown, shutDown)
 ]

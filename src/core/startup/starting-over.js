@@ -1,11 +1,13 @@
-import { call } from 'redux-saga/effects'
+import { call, select } from 'redux-saga/effects'
 
+import { restoreBackup } from '@core/backup'
 import { notify } from '@core/notices'
 import { confirm, withProgress } from '@core/prompts'
 import { beginErasing, beginSettingAside } from '@core/storage'
 import { AppError, errorCodes } from '@core/utils'
 
 import { launch, openOrExplain, tidyUp } from './launch'
+import { getStartup } from './reducer'
 
 export function * eraseEverything () {
   const isConfirmed = yield confirm({
@@ -33,4 +35,13 @@ function * replaceLibrary () {
 export function * startEmpty () {
   yield call(replaceLibrary)
   yield call(tidyUp, [])
+}
+
+// The old library is set aside only once the backup has passed its check.
+export function * restoreInstead () {
+  try {
+    return yield call(restoreBackup, { openLibrary: replaceLibrary })
+  } finally {
+    if ((yield select(getStartup)).isOpen) yield call(tidyUp, [])
+  }
 }

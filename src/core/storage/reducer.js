@@ -8,7 +8,7 @@ import { createReducer } from '@core/utils'
 
 import { storageActions } from './actions'
 
-const Space = Record({ databaseBytes: 0, mediaBytes: 0, setAsideBytes: 0, setAsideCount: 0, freeBytes: 0 })
+const Space = Record({ databaseBytes: 0, mediaBytes: 0, reserveBytes: 0, setAsideBytes: 0, setAsideCount: 0, freeBytes: 0 })
 
 // Another app may still be reading a fresh export. It holds nothing deleted until the owner changes something.
 const Storage = Record({ space: null, isExportFresh: false })

@@ -1,7 +1,9 @@
+import sumBy from 'lodash/sumBy'
 import { call, put } from 'redux-saga/effects'
 
 import { measureDatabase } from '@core/db/database-file'
 import { sumFileSizes } from '@core/db/health'
+import { RESERVE_FOLDER } from '@core/db/reserve'
 import { confirm } from '@core/prompts'
 import { inTurn, libraryChanged, onFirst, onLatest, read, service } from '@core/utils'
 
@@ -15,6 +17,7 @@ function * measureSpace () {
   yield put(storageActions.measured({
     databaseBytes: yield read(measureDatabase),
     mediaBytes: yield read(sumFileSizes),
+    reserveBytes: sumBy(yield service('files', 'list', RESERVE_FOLDER), 'size'),
     setAsideBytes: setAside.bytes,
     setAsideCount: setAside.fileCount,
     freeBytes: yield service('files', 'freeSpace')

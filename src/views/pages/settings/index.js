@@ -24,6 +24,13 @@ export function SettingsScreen () {
         <BackupRows />
         <SectionTitle title='Privacy' />
         <PrivacyStatement />
+        <ListRow
+          icon='shield-lock-outline'
+          title='Storage and privacy'
+          detail='Space used, Check library and Erase everything'
+          endIcon='chevron-right'
+          onPress={() => open(['Storage'])}
+        />
         <SectionTitle title='About' />
         <ListRow icon='scale-balance' title='Licences' endIcon='chevron-right' onPress={() => open(['Licences'])} />
         <ListRow icon='information-outline' title='Version' detail={version} />
