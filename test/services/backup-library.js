@@ -82,9 +82,8 @@ async function backUp (app) {
   return app.services.documents.saved.at(-1)
 }
 
-// Answers the question if it comes. Gives the command's outcome and the question.
-async function restore (app, zipPath, { answer = 'confirm', action = backupActions.restore() } = {}) {
-  app.services.documents.chosen.push(zipPath)
+// Dispatches a command, and answers its question if one comes. Gives the outcome and the question.
+async function answerNext (app, action, answer) {
   let question = null
   const unsubscribe = app.subscribe(() => {
     if (question || !app.select(getQuestion)) return
@@ -96,4 +95,9 @@ async function restore (app, zipPath, { answer = 'confirm', action = backupActio
   return { ...outcome, question }
 }
 
-module.exports = { addItem, backUp, describeLibrary, editItem, fillLibrary, noise, restore }
+function restore (app, zipPath, { answer = 'confirm' } = {}) {
+  app.services.documents.chosen.push(zipPath)
+  return answerNext(app, backupActions.restore(), answer)
+}
+
+module.exports = { addItem, answerNext, backUp, describeLibrary, editItem, fillLibrary, noise, restore }

@@ -23,8 +23,8 @@ function createDocuments (directory, files) {
 
     async save (path, fileName) {
       if (!documents.saveFolder) return files.remove(path).then(() => false)
-      const target = join(documents.saveFolder, fileName)
       await fs.mkdir(documents.saveFolder, { recursive: true })
+      const target = join(await fs.mkdtemp(join(documents.saveFolder, 'place-')), fileName)
       await fs.rename(files.absolutePath(path), target)
       documents.saved.push(target)
       return true

@@ -9,6 +9,8 @@ const { createSqlite } = require('./sqlite')
 function createLifecycle () {
   const listeners = new Set()
   return {
+    isAwake: false,
+    keepAwake (isOn) { this.isAwake = isOn },
     isWarningBeforeExit: false,
     warnBeforeExit (isOn) { this.isWarningBeforeExit = isOn },
     announce: state => listeners.forEach(listener => listener(state)),

@@ -4,11 +4,11 @@ import { call, getContext, putResolve } from 'redux-saga/effects'
 import { draftActions } from '@core/drafts'
 import { notify } from '@core/notices'
 import { preferenceActions } from '@core/preferences'
-import { withProgress } from '@core/prompts'
 import { plural } from '@core/rules/wording'
 import { AppError, errorCodes, newId, service } from '@core/utils'
 
 import { inspectBackup, verifyMedia } from './inspect'
+import { longWork } from './long-work'
 import { stretch } from './meter'
 import { openBackup } from './reader'
 import { dropScratch, readingFile, writingFile } from './streams'
@@ -41,9 +41,9 @@ export function * backUp () {
   yield putResolve(draftActions.saveAll())
   let written
   try {
-    written = yield withProgress({ title: 'Backing up' }, progress => makeFile({ db, files, path }, progress))
+    written = yield longWork({ title: 'Backing up' }, progress => makeFile({ db, files, path }, progress))
     const name = `Organizer backup ${format(written.createdAt, 'yyyy-MM-dd HH.mm')}.zip`
-    const isSaved = yield withProgress({ title: 'Saving the backup', canCancel: false }, function * ({ report }) {
+    const isSaved = yield longWork({ title: 'Saving the backup', canCancel: false }, function * ({ report }) {
       report(1)
       return yield service('documents', 'save', path, name)
     })

@@ -24,7 +24,10 @@ export async function inspectBackup (backup, report) {
     fileItems.push(pick(item, ['id', 'type', 'file', 'fileSize', 'updatedAt']))
   }
 
-  await backup.forEachPart('folders', ({ folders }, part) => folders.forEach(folder => addOnce(folderIds, folder.id, part)))
+  await backup.forEachPart('folders', ({ folders }, part) => {
+    report(0, DETAIL)
+    for (const folder of folders) addOnce(folderIds, folder.id, part)
+  })
   await backup.forEachPart('items', ({ items }, part, share) => {
     report(share, DETAIL)
     for (const item of items) {

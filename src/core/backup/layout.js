@@ -11,7 +11,7 @@ export const MAX_PART_BYTES = 80e6
 export const partName = (section, number) => `${section}/${String(number).padStart(4, '0')}.json`
 
 // The first is used for a file with any other extension.
-const EXTENSIONS = { photo: ['jpg', 'png'], voice: ['m4a', 'webm', 'ogg', 'mp4'], pdf: ['pdf'] }
+const EXTENSIONS = { photo: ['jpg', 'png'], voice: ['m4a', 'webm'], pdf: ['pdf'] }
 
 export const hasFile = type => type in EXTENSIONS
 

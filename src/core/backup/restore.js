@@ -7,12 +7,13 @@ import { draftActions } from '@core/drafts'
 import { removeLooseFiles } from '@core/media'
 import { notify } from '@core/notices'
 import { loadPreferences } from '@core/preferences'
-import { confirm, withProgress } from '@core/prompts'
+import { confirm } from '@core/prompts'
 import { formatFullMoment } from '@core/rules/dates'
 import { formatSize, plural } from '@core/rules/wording'
 import { newId, read, service, write } from '@core/utils'
 
 import { inspectBackup, verifyMedia } from './inspect'
+import { longWork } from './long-work'
 import { mergeBackup, placeFiles, planFiles } from './merge'
 import { stretch } from './meter'
 import { openBackup } from './reader'
@@ -72,20 +73,23 @@ export function * restoreBackup ({ openLibrary } = {}) {
   const path = `scratch/${yield newId()}.zip`
   let source = null
   try {
-    const { backup, contents } = yield withProgress({ title: 'Checking the backup' }, async progress => {
+    const { backup, contents } = yield longWork({ title: 'Checking the backup' }, async progress => {
       await copyIn({ files, documents, picked, path }, progress)
       source = await files.openReader(path)
       const backup = await openBackup(source)
       const textShare = openLibrary ? 0.3 : 1
       const contents = await inspectBackup(backup, stretch(progress.report, 0, textShare))
-      // Copying checks the media anyway, but by then `openLibrary` would have run for nothing.
-      if (openLibrary) await verifyMedia(backup, contents.fileItems, stretch(progress.report, textShare, 1))
+      // Restoring checks both anyway, but by then `openLibrary` would have run for nothing.
+      if (openLibrary) {
+        await requireSpace(files, sumBy(contents.fileItems, 'fileSize'))
+        await verifyMedia(backup, contents.fileItems, stretch(progress.report, textShare, 1))
+      }
       return { backup, contents }
     })
     const message = describeContents(backup.manifest, contents)
     if (!(yield confirm({ title: 'Restore this backup?', message, verb: 'Restore' }))) return false
     if (openLibrary) yield call(openLibrary)
-    const outcome = yield withProgress({ title: 'Restoring' }, progress => applyBackup(backup, contents, progress))
+    const outcome = yield longWork({ title: 'Restoring' }, progress => applyBackup(backup, contents, progress))
     yield call(refreshPreferences)
     yield notify(describeOutcome(outcome))
     return true

@@ -2,7 +2,7 @@ import { CachesDirectoryPath, exists } from '@dr.pogodin/react-native-fs'
 import { errorCodes, keepLocalCopy, pick, saveDocuments, types } from '@react-native-documents/picker'
 import { Platform } from 'react-native'
 
-import { refusal } from '@core/utils/errors'
+import { AppError, errorCodes as ownCodes, isFull, refusal } from '@core/utils/errors'
 
 import { absolutePath, blameFullDisk, entriesOf, moveAbsolute, pathFromUri, removeAbsolute, urlFromPath } from '../files/disk'
 import { newId } from '../ids'
@@ -61,8 +61,10 @@ export const documents = {
       await afterSheetCloses()
       const [saved] = await saveDocuments({ sourceUris: [urlFromPath(`${folder}/${fileName}`)], fileName, mimeType: 'application/zip' })
         .catch(emptyIfCancelled)
-      if (saved?.error) throw refusal('The chosen place did not take the file')
+      if (saved?.error) throw new AppError(ownCodes.FAILED, 'the chosen place did not take the file')
       return Boolean(saved)
+    } catch (error) {
+      throw isFull(error) && !(error instanceof AppError) ? new AppError(ownCodes.FAILED, 'the chosen place is full') : error
     } finally {
       await removeAbsolute(folder)
     }

@@ -33,6 +33,9 @@ export const files = {
     return {
       size: handle.size,
       async read (offset, length) {
+        // The handle is synchronous, and this call is not. It lets taps and drawing in between reads, and unlike a
+        // timer it also returns while Android has the app in the background.
+        await isPresent(path)
         handle.offset = offset
         return handle.readBytes(length)
       },

@@ -15,6 +15,8 @@ export const lifecycle = {
     return () => subscription.abort()
   },
 
+  keepAwake () {},
+
   warnBeforeExit (isOn) {
     if (isOn) window.addEventListener('beforeunload', askBeforeExit)
     else window.removeEventListener('beforeunload', askBeforeExit)

@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { AppState } from 'react-native'
 
 import { changesOnly } from './changes-only'
@@ -9,6 +10,9 @@ export const lifecycle = {
     const subscription = AppState.addEventListener('change', state => report(state === 'active' ? 'foreground' : 'background'))
     return () => subscription.remove()
   },
+
+  // The work goes on if the system refuses.
+  keepAwake: isOn => (isOn ? activateKeepAwakeAsync : deactivateKeepAwake)('long work').catch(() => {}),
 
   warnBeforeExit () {}
 }
