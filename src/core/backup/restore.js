@@ -2,6 +2,7 @@ import compact from 'lodash/compact'
 import sumBy from 'lodash/sumBy'
 import { call, getContext, putResolve } from 'redux-saga/effects'
 
+import { emptyLog } from '@core/db/database-file'
 import { markLoose } from '@core/db/loose-files'
 import { draftActions } from '@core/drafts'
 import { removeLooseFiles } from '@core/media'
@@ -44,6 +45,16 @@ async function copyIn ({ files, documents, picked, path }, { report, cancelled }
   })
 }
 
+// The restore has committed, so nothing here may report it as failed. The next launch makes up for a failure.
+function * finishUp (loosePaths) {
+  yield call(removeLooseFiles, loosePaths)
+  try {
+    yield call(loadPreferences)
+    // The log has grown to the size of all that was restored.
+    yield read(emptyLog)
+  } catch {}
+}
+
 function * applyBackup (backup, { fileItems }, { report }) {
   const files = yield getContext('files')
   yield putResolve(draftActions.saveAll())
@@ -60,7 +71,7 @@ function * applyBackup (backup, { fileItems }, { report }) {
     yield call(removeLooseFiles, paths)
     throw error
   }
-  yield call(removeLooseFiles, outcome.loosePaths)
+  yield call(finishUp, outcome.loosePaths)
   return outcome
 }
 
@@ -90,18 +101,10 @@ export function * restoreBackup ({ openLibrary } = {}) {
     if (!(yield confirm({ title: 'Restore this backup?', message, verb: 'Restore' }))) return false
     if (openLibrary) yield call(openLibrary)
     const outcome = yield longWork({ title: 'Restoring' }, progress => applyBackup(backup, contents, progress))
-    yield call(refreshPreferences)
     yield notify(describeOutcome(outcome))
     return true
   } finally {
     yield Promise.allSettled([source?.close(), documents.discard(picked)])
     yield call(dropScratch, files, path)
   }
-}
-
-// The restore has committed, so this must not report it as failed. The next launch reads them again.
-function * refreshPreferences () {
-  try {
-    yield call(loadPreferences)
-  } catch {}
 }

@@ -1,5 +1,6 @@
 /* eslint-env jest */
 import fs from 'fs'
+import isEqual from 'lodash/isEqual'
 import { runSaga } from 'redux-saga'
 
 import { backupActions, restoreBackup } from '@core/backup'
@@ -7,7 +8,7 @@ import { getNotice } from '@core/notices'
 import { getProgress, promptActions } from '@core/prompts'
 
 import { backUp, describeLibrary, editItem, fillLibrary, restore } from '../../services/backup-library'
-import { startApp } from '../support'
+import { startApp, tempDirectory } from '../support'
 import { FIXTURE, refusalOf, twoDevices, writeTemp } from './support'
 
 // Calls watcher.onCall() before each statement, and each read and write of a file.
@@ -45,13 +46,37 @@ test('Cancel at any moment of a backup saves nothing and leaves nothing', async 
   expect(app.services.documents.saved).toHaveLength(1)
 })
 
-test('Cancel at any moment of a restore leaves the library as it was', async () => {
+// A watched app, and a backup with newer versions of a photo and a checklist in it.
+async function beforeUpdate (watcher) {
   const { there, ids, zip } = await twoDevices()
-  const watcher = {}
   const app = await startApp(watching(watcher))
   await restore(app, zip)
   for (const id of [ids.photo, ids.checklist]) await editItem(there, id, { title: 'Newer' })
-  const newer = await backUp(there)
+  return { app, there, newer: await backUp(there) }
+}
+
+test('a launch from the disk as it was at any moment of a restore finds the library wholly before or wholly after', async () => {
+  const watcher = {}
+  const { app, there, newer } = await beforeUpdate(watcher)
+  const states = [await describeLibrary(app), await describeLibrary(there)]
+  const copies = []
+  watcher.onCall = () => {
+    copies.push(tempDirectory())
+    fs.cpSync(app.directory, copies.at(-1), { recursive: true })
+  }
+  await restore(app, newer)
+  watcher.onCall = null
+  let found = ''
+  for (const copy of copies) {
+    const library = await describeLibrary(await startApp(undefined, copy))
+    found += states.findIndex(state => isEqual(state, library))
+  }
+  expect(found).toMatch(/^0{40,}1+$/)
+})
+
+test('Cancel at any moment of a restore leaves the library as it was', async () => {
+  const watcher = {}
+  const { app, there, newer } = await beforeUpdate(watcher)
   expect(await cancelAtEachCall(app, watcher, () => restore(app, newer))).toBeGreaterThan(40)
   expect(await describeLibrary(app)).toEqual(await describeLibrary(there))
 })
