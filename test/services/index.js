@@ -26,6 +26,7 @@ const createServices = directory => ({
   files: createFiles(directory),
   documents: createDocuments(directory, createFiles(directory)),
   photos: createPhotos(createFiles(directory)),
+  recorder: { clear: () => createFiles(directory).remove('recordings') },
   clock: { now: Date.now },
   ids: { newId: () => randomUUID() },
   lifecycle: createLifecycle(),

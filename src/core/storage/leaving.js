@@ -14,7 +14,7 @@ import { listUnfinished, noteFinished, noteUnfinished } from './unfinished'
 
 const ERASING = 'erase'
 const SETTING_ASIDE = 'set-aside-'
-const OWNED_FOLDERS = [MEDIA_FOLDER, 'recordings', SET_ASIDE_FOLDER]
+const OWNED_FOLDERS = [MEDIA_FOLDER, SET_ASIDE_FOLDER]
 
 // Even an empty file needs some room.
 function * noteWithRoom (name) {
@@ -46,6 +46,7 @@ export function * beginSettingAside () {
 
 function * erase () {
   for (const folder of OWNED_FOLDERS) yield service('files', 'remove', folder)
+  yield service('recorder', 'clear')
   yield service('photos', 'discard', yield service('photos', 'recoverPicks'))
   yield service('files', 'clearScratch')
   yield service('sqlite', 'remove', DATABASE_NAME)

@@ -2,7 +2,8 @@ import { useEffect, useRef } from 'react'
 
 import { colors, TARGET } from '@styles'
 
-const STYLE = { flex: 1, minWidth: 0, height: TARGET, margin: 0, accentColor: colors.accent }
+// Beside the brighter accent, Chromium paints the rest of the track black.
+const STYLE = { flex: 1, minWidth: 0, height: TARGET, margin: 0, accentColor: colors.accentDeep }
 
 // The browser's own slider, which unlike the phone library's web version works with a keyboard. Values are whole numbers.
 export function Slider ({ label, valueText, value, max, onSlide, onRelease }) {

@@ -6,10 +6,9 @@ const sound = {
     for (const user of [...sound.recorders, ...sound.players]) user.pass(ms)
   },
 
-  // Where the sound comes out: 'speaker', 'earpiece', 'headphones', or null when nothing plays.
+  // Where the sound comes out: 'speaker', 'earpiece', or null when nothing plays.
   output () {
     if (![...sound.players].some(player => player.playing)) return null
-    if (sound.hasHeadphones) return 'headphones'
     const { allowsRecording, playsInSilentMode, shouldRouteThroughEarpiece } = sound.mode
     return shouldRouteThroughEarpiece && (!device.isIos || (allowsRecording && playsInSilentMode)) ? 'earpiece' : 'speaker'
   },
@@ -27,7 +26,7 @@ const sound = {
 }
 
 const reset = () => Object.assign(sound, {
-  recorders: new Set(), players: new Set(), mode: {}, decibels: -30, isInCall: false, hasHeadphones: false, failsToStop: false
+  recorders: new Set(), players: new Set(), mode: {}, decibels: -30, isInCall: false, failsToStop: false
 })
 reset()
 device.onReset(reset)
