@@ -39,6 +39,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center' },
   content: { flex: 1 },
   header: { ...hairline('Bottom'), flexDirection: 'row', alignItems: 'center', minHeight: 58, paddingHorizontal: 6 },
-  titles: { flex: 1, alignItems: 'flex-start', paddingHorizontal: 4, paddingVertical: 4 },
+  titles: { flex: 1, alignItems: 'flex-start', paddingHorizontal: 4, paddingVertical: 6 },
   inset: { paddingLeft: GUTTER - 6 }
 })

@@ -5,7 +5,7 @@ import { useSelector, useStore } from 'react-redux'
 import { CrashBoundary } from '@components/crash-boundary'
 import { DraftField } from '@components/draft-field'
 import { draftActions, getDraft, getDraftItem } from '@core/drafts'
-import { kinds } from '@core/kinds'
+import { kinds, shownTitle } from '@core/kinds'
 import { Screen } from '@layouts/screen'
 import { type as typeStyles } from '@styles'
 import { kindViews } from '@views/kinds'
@@ -17,7 +17,7 @@ import { TagBar } from './tag-bar'
 // The frame that all six editors share.
 function EditorFrame ({ id, entryId, type, onBack }) {
   const store = useStore()
-  const [isNew] = useState(() => !getDraft(store.getState(), id).isStored)
+  const [{ isStored, item }] = useState(() => getDraft(store.getState(), id))
   const firstInput = useRef(null)
   const { Editor, takesFocus } = kindViews[type]
   return (
@@ -27,9 +27,10 @@ function EditorFrame ({ id, entryId, type, onBack }) {
         id={id}
         field='title'
         label='Title'
+        placeholder={item.createdAt && !item.title ? shownTitle(item) : 'Title'}
         grows
         blurOnSubmit
-        autoFocus={isNew && !takesFocus}
+        autoFocus={!isStored && !takesFocus}
         enterKeyHint='next'
         style={styles.title}
         onSubmitEditing={() => firstInput.current?.focus()}

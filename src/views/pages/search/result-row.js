@@ -24,7 +24,7 @@ const DescribedRow = ({ result, onOpen }) => (
       {result.snippet.length > 0 && <Highlighted variant='small' lines={2} parts={result.snippet} />}
       <View style={styles.place}>
         <Text variant='meta' numberOfLines={1} style={styles.folder}>{result.folderName}</Text>
-        <Text variant='meta'> · {kinds[result.type].label}</Text>
+        <Text variant='meta' style={styles.type}> · {kinds[result.type].label}</Text>
       </View>
     </View>
   </Tappable>
@@ -42,5 +42,6 @@ const styles = StyleSheet.create({
   fitted: { alignSelf: 'flex-start', maxWidth: '100%' },
   match: { fontFamily: families.medium, color: colors.accentDeep, backgroundColor: colors.accentWash },
   place: { flexDirection: 'row' },
-  folder: { flexShrink: 1 }
+  folder: { flexShrink: 1 },
+  type: { flexShrink: 0 }
 })
