@@ -52,6 +52,10 @@ test.each([
   ['[dogs], then [cats]', 'cats,dogs'],
   ['on [2027-03-14] at [9:05]', '2027-03 9:05'],
   ['[this] [OR] [that]', 'this OR "that*'],
+  ['冷たい[ビール]', 'びーる'],
+  ['上。海和[上海]', '上海'],
+  ['ຂ້ອຍຮັກ[ພາສາ]ລາວ', 'ພາສາ'],
+  ['paid $[1,200] and [3400]', '1200 3,400'],
   ['a [title] of', 'title:']
 ])('%s is found by %j', async (expected, query) => {
   await add({ title: 'Zzz', body: expected.replace(/[[\]]/g, '') })
@@ -59,7 +63,7 @@ test.each([
 })
 
 test.each([
-  ['чай', 'чаи'], ['दिन', 'दन'], ['ข้าว', 'ขาว'], ['パン', 'ハン'], ['きが', 'きか'], ['细胞', '胞细'], ['cat', 'c#'],
+  ['чай', 'чаи'], ['दिन', 'दन'], ['ข้าว', 'ขาว'], ['パン', 'ハン'], ['きが', 'きか'], ['细胞', '胞细'], ['桌上。海边', '上海'], ['2.718', '2718'], ['cat', 'c#'],
   ['🇫🇷🇩🇪', '🇷🇩'], ['5 of 9', '9:5'], ['biology', 'logy'], ['cats', 'cats dogs'], ['cats', '* " -']
 ])('%s is not found by %j', async (body, query) => {
   await add({ title: 'Zzz', body })

@@ -18,7 +18,9 @@ export const roles = {
   JOINER: 6,
   // Holds a typed phrase together: 3.14, 10:30, name@example.org.
   LINK: 7,
-  GAP: 8
+  GAP: 8,
+  // Ends a clause, so that no phrase runs across it.
+  STOP: 9
 }
 
 const JOINER = /['‘’ʼʻ`´′\-‐‑־׳״·\u200b\u200c]/
@@ -30,6 +32,8 @@ const HANGUL_TAIL = /[\u1160-\u11ff]/
 // Thai, Lao, Tibetan, Myanmar, Hangul, Khmer, kana, Yi and Han.
 const UNSPACED = /[\u0e01-\u115f]|[\u1780-\u17ff]|[\u2e80-\ua4cf]|[\u{20000}-\u{3ffff}]/u
 const GEORGIAN = /[\u10a0-\u10ff]/
+const KATAKANA = /[ァ-ヶ]/
+const KATAKANA_OFFSET = 0x60
 const ARABIC_DIGIT = /[٠-٩۰-۹]/
 
 // Letters that one keyboard types for another.
@@ -47,10 +51,12 @@ function classify (character) {
   if (DROPPED.test(character)) return as(roles.MARK, '')
   if (/\p{M}/u.test(character)) return as(roles.MARK, SEMITIC.test(character) ? '' : character)
   if (HANGUL_TAIL.test(character)) return as(roles.MARK)
+  if (KATAKANA.test(character)) return as(roles.SYLLABLE, String.fromCharCode(character.charCodeAt(0) - KATAKANA_OFFSET))
   if (/[\p{L}\p{N}]/u.test(character)) {
     return UNSPACED.test(character) && !GEORGIAN.test(character) ? as(roles.SYLLABLE) : as(roles.LETTER, foldLetter(character))
   }
   if (/[.:@/_=&+#⁄–]/.test(character)) return as(roles.LINK)
+  if (/[,;!?。、]/.test(character)) return as(roles.STOP)
   if (/[\u{1f1e6}-\u{1f1ff}]/u.test(character)) return as(roles.FLAG_HALF)
   // The emoji blocks are named too, for emoji that are newer than the phone's tables.
   const isSymbol = character > '\x7f' && /[\p{S}\u{1f000}-\u{1faff}]/u.test(character)

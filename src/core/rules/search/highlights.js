@@ -1,7 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp'
 
 import { oneLine } from '../text'
-import { compoundAt, tokenise } from './tokens'
+import { compoundAt, followsStop, tokenise } from './tokens'
 
 const LEAD = 30
 const SNIPPET_LENGTH = 130
@@ -17,8 +17,11 @@ function matchPhrase (tokens, index, phrase) {
     const compound = compoundAt(tokens, index)
     return compound?.text.startsWith(phrase[0]) ? compound.last : -1
   }
-  for (let step = 0; step < last; step++) if (tokens[index + step]?.text !== phrase[step]) return -1
-  return tokens[index + last]?.text.startsWith(phrase[last]) ? index + last : -1
+  if (index + last >= tokens.length) return -1
+  for (let step = 0; step < last; step++) {
+    if (tokens[index + step].text !== phrase[step] || followsStop(tokens[index + step + 1])) return -1
+  }
+  return tokens[index + last].text.startsWith(phrase[last]) ? index + last : -1
 }
 
 const isSpace = (text, at) => text.charCodeAt(at) <= 32
@@ -38,7 +41,7 @@ function edge (text, at, step, reach) {
 // Folding a whole note would be slow. In plain ASCII a match must show a phrase's own letters, so a pattern
 // skips to the next word that has them, or that has anything else, and only that word is folded.
 function createMatcher (phrases) {
-  const letters = phrases.map(([first]) => first.slice(0, LONGEST_WORD).split('').map(escapeRegExp).join("['`-]*")).join('|')
+  const letters = phrases.map(([first]) => first.slice(0, LONGEST_WORD).split('').map(escapeRegExp).join("[',`-]*")).join('|')
   const candidate = new RegExp(`(?:\\b|_)(?:${letters})|[^\\0-\\x7f]`, 'gi')
   const overlap = Math.max(...phrases.map(phrase => phrase.length > 1 ? 4 * phrase.join(' ').length + LONGEST_WORD : 0))
 

@@ -1,11 +1,19 @@
 import { piecesOf, roles } from './characters'
 
-const { LETTER, SYLLABLE, SYMBOL, FLAG_HALF, MARK, MODIFIER, JOINER, LINK, GAP } = roles
+const { LETTER, SYLLABLE, SYMBOL, FLAG_HALF, MARK, MODIFIER, JOINER, LINK, GAP, STOP } = roles
 
 // й, ў, ї and voiced kana are letters of their own. On any other letter these marks are accents.
 const MODIFIED = /[иу]\u0306|і\u0308|[\u3099\u309a]/
 // Keeps C++ and C# apart from C.
 const LANGUAGE_SUFFIX = /\+\+|#/y
+const THOUSANDS = /\d,\d{3}(?!\d)/y
+// Stands for a stop in scripts without spaces. No query can hold it as a token.
+const BARRIER = '#'
+
+function matchAt (pattern, text, at) {
+  pattern.lastIndex = at
+  return pattern.exec(text)?.[0] ?? ''
+}
 
 function modify (token, mark) {
   const last = token.text.slice(-1)
@@ -27,12 +35,11 @@ export function tokenise (text, from = 0, to = text.length) {
       const { role, text: piece } = pieces[index]
       if (role >= JOINER) {
         if (role === LINK && open?.role === LETTER && open.text.slice(-1) > '9') {
-          LANGUAGE_SUFFIX.lastIndex = start
-          const suffix = LANGUAGE_SUFFIX.exec(text)?.[0] ?? ''
+          const suffix = matchAt(LANGUAGE_SUFFIX, text, start)
           open.text += suffix
           if (suffix) open.end = end = start + suffix.length
         }
-        gap = Math.max(gap, role)
+        gap = Math.max(gap, role === STOP && open && matchAt(THOUSANDS, text, start - 1) ? JOINER : role)
         open = null
       } else if (role === MARK || role === MODIFIER) {
         if (!open) continue
@@ -61,9 +68,11 @@ export function compoundAt (tokens, index) {
   return { text, last }
 }
 
+export const followsStop = token => token.gap === STOP && token.role === SYLLABLE
+
 // What the index holds for a text. Joined forms come last, so that they break no phrase.
 export function indexedText (tokens) {
-  const words = tokens.map(token => token.text)
+  const words = tokens.map(token => followsStop(token) ? `${BARRIER} ${token.text}` : token.text)
   tokens.forEach((_, index) => {
     const compound = compoundAt(tokens, index)
     if (compound) words.push(compound.text)
@@ -73,4 +82,4 @@ export function indexedText (tokens) {
 
 export const continuesPhrase = (previous, token) => token.gap === null
   ? token.role === previous.role && (token.role === SYLLABLE || token.role === SYMBOL)
-  : token.gap !== GAP
+  : token.gap < GAP
