@@ -62,3 +62,10 @@ describe('on a full disk', () => {
       : ['STORAGE_FULL', 'old text', ['caches/scratch/new', 'documents/media/old']])
   })
 })
+
+test('removing a file also removes what a kill in the middle of its move left', async () => {
+  const writer = await files.openWriter('media/a.jpg.part')
+  await writer.close()
+  await files.remove('media/a.jpg')
+  expect(device.allFiles()).toEqual([])
+})

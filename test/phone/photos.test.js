@@ -59,6 +59,7 @@ test('says when there is no camera', async () => {
 test.each(['<html>', ''])('refuses %j as a picture, and keeps no copy', async text => {
   const [picked] = await pickFromLibrary(Buffer.from(text))
   await expect(photos.prepare(picked)).rejects.toMatchObject({ code: 'REFUSED', message: 'This file is not a picture that can be opened' })
+  await photos.discard([picked])
   expect(device.allFiles()).toEqual([])
 })
 
@@ -68,6 +69,7 @@ test.each(['before', 'after'])('a disk that fills %s the pick is named as the ca
   const [picked] = await pickFromLibrary(makePicture())
   device.fillDisk()
   await expect(photos.prepare(picked)).rejects.toMatchObject({ code: 'STORAGE_FULL' })
+  await photos.discard([picked])
   expect(device.allFiles()).toEqual([])
 })
 

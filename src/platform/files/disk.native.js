@@ -42,10 +42,12 @@ export async function removeAbsolute (absolute) {
   }
 }
 
+export const arrivingAt = absolute => `${absolute}.part`
+
 // Android copies when it cannot rename and leaves what it wrote, so the file arrives under another name first.
 export async function moveAbsolute (from, to) {
   if (!await exists(from)) throw new Error('the file is missing')
-  const arriving = `${to}.part`
+  const arriving = arrivingAt(to)
   await writing(async () => {
     await makeParent(to)
     await removeAbsolute(arriving)

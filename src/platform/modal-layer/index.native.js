@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react'
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
 
@@ -6,13 +6,15 @@ import { Portal } from 'react-native-paper'
 export function ModalLayer ({ onClose, children }) {
   useLayoutEffect(() => Keyboard.dismiss(), [])
 
+  // Android asks the newest listener first, so this one must keep its place under later layers.
+  const close = useEffectEvent(onClose)
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose()
+      close()
       return true
     })
     return () => subscription.remove()
-  }, [onClose])
+  }, [])
 
   return (
     <Portal>

@@ -30,14 +30,18 @@ export const photos = {
   discard,
   recoverPicks,
 
+  // A photo just taken exists nowhere else, so after a failure the pick can be prepared again, until it is discarded.
   async prepare (picked) {
     const original = newScratchPath('original')
+    // On a full disk, iOS names a copy that it never wrote.
+    await writing(() => moveAbsolute(picked, absolutePath(original)))
     try {
-      // On a full disk, iOS names a copy that it never wrote.
-      await writing(() => moveAbsolute(picked, absolutePath(original)))
-      return await keepInScratch(await redraw(original, MAX_PHOTO_PIXELS, { compress: STORED_QUALITY }))
-    } finally {
+      const path = await keepInScratch(await redraw(original, MAX_PHOTO_PIXELS, { compress: STORED_QUALITY }))
       await discard([picked, absolutePath(original)])
+      return path
+    } catch (error) {
+      await moveAbsolute(absolutePath(original), picked)
+      throw error
     }
   },
 
