@@ -81,6 +81,24 @@ test('Cancel at any moment of a restore leaves the library as it was', async () 
   expect(await describeLibrary(app)).toEqual(await describeLibrary(there))
 })
 
+test('a failure at any call of a backup is reported as itself, and saves nothing', async () => {
+  const watcher = {}
+  const app = await startApp(watching(watcher))
+  await fillLibrary(app, { photoBytes: 1000 })
+  const before = await describeLibrary(app)
+  let moment = 0
+  for (; ; moment++) {
+    let calls = 0
+    watcher.onCall = () => { if (app.select(getProgress) && calls++ === moment) throw new Error('EIO: i/o error') }
+    const { error } = await app.dispatch(backupActions.backUp())
+    watcher.onCall = null
+    if (calls <= moment) break
+    expect([error?.message, app.services.documents.saved, await describeLibrary(app)]).toEqual(['EIO: i/o error', [], before])
+  }
+  expect(moment).toBeGreaterThan(40)
+  expect(app.services.documents.saved).toHaveLength(1)
+})
+
 test('Cancel does not wait for the system’s copy, which is removed when it ends', async () => {
   let finishCopy
   const app = await startApp(({ documents }) => ({
