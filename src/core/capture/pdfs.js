@@ -4,7 +4,7 @@ import { withProgress } from '@core/prompts'
 import { limits } from '@core/rules/limits'
 import { oneLine, shorten, storable } from '@core/rules/text'
 import { formatSize } from '@core/rules/wording'
-import { createReducer, newId, refusal, service } from '@core/utils'
+import { createReducer, newId, quietly, refusal, service } from '@core/utils'
 
 import { captureActions } from './actions'
 import { addFileItem } from './file-items'
@@ -35,7 +35,7 @@ function * countPages (path, cancelled) {
     return verdict.payload
   } finally {
     yield put(captureActions.pdfTried(null))
-    yield service('files', 'release', uri)
+    yield quietly(service('files', 'release', uri))
   }
 }
 
@@ -54,7 +54,7 @@ export function * addPdf (place) {
       return yield call(addFileItem, path, { ...place, type: 'pdf', title: titleOf(pick.name), pageCount })
     })
   } finally {
-    yield service('documents', 'discard', pick)
-    yield service('files', 'remove', path)
+    yield quietly(service('documents', 'discard', pick))
+    yield quietly(service('files', 'remove', path))
   }
 }

@@ -4,7 +4,7 @@ import { findFolder } from '@core/db/folders'
 import { noticeActions, notify } from '@core/notices'
 import { getPreferences, preferenceActions } from '@core/preferences'
 import { withProgress } from '@core/prompts'
-import { errorCodes, read, service } from '@core/utils'
+import { errorCodes, quietly, read, service } from '@core/utils'
 
 import { addFileItem } from './file-items'
 import { explainDenial, keepTrying } from './questions'
@@ -19,7 +19,7 @@ function * addPhoto (pick, place) {
   try {
     return yield call(keepTrying, addFileItem, path, { ...place, type: 'photo' })
   } finally {
-    yield service('files', 'remove', path)
+    yield quietly(service('files', 'remove', path))
   }
 }
 
@@ -40,7 +40,7 @@ function * addPicks (picks, place) {
       }
     })
   } finally {
-    yield service('photos', 'discard', picks)
+    yield quietly(service('photos', 'discard', picks))
   }
   if (refusals.length) {
     const lead = picks.length > 1 ? `${refusals.length} of ${picks.length} not added. ` : ''

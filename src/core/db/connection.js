@@ -1,6 +1,5 @@
 import { AppError, errorCodes, isFull } from '@core/utils/errors'
 
-import { emptyLog, returnFreePages } from './database-file'
 import { createReserve } from './reserve'
 
 export const DATABASE_NAME = 'library.sqlite'
@@ -63,8 +62,7 @@ export function createDatabase ({ sqlite, files, clock, ids }) {
       await reserve.release()
       return await attempt()
     } finally {
-      for (const step of [emptyLog, returnFreePages, emptyLog]) await runBare(step).catch(ignore)
-      await reserve.refill().catch(ignore)
+      await reserve.retake().catch(ignore)
     }
   }
 

@@ -2,6 +2,8 @@ import range from 'lodash/range'
 
 import { isFull, storageFull } from '@core/utils/errors'
 
+import { emptyLog, returnFreePages } from './database-file'
+
 // Deleting needs room before it gives any: on the disk for the log, and in the database for the index's
 // delete markers. So some of each is held back, in pieces, so that a part is better than none.
 export const RESERVE_FOLDER = 'reserve'
@@ -9,7 +11,7 @@ export const RESERVE_FOLDER = 'reserve'
 const PIECES = 4
 const FEWEST_PIECES = 2
 const FILE_BYTES = 1_000_000
-const ROW_BYTES = 64_000
+const ROW_BYTES = 128_000
 
 export function createReserve (files, runJob) {
   const all = (sql, params) => runJob(tx => tx.all(sql, params))
@@ -57,6 +59,18 @@ export function createReserve (files, runJob) {
     async release () {
       await files.remove(RESERVE_FOLDER)
       await all('DELETE FROM sparePages')
+    },
+
+    // Freed pages go to the reserve first. What is over, and the room that the log took, go back to the disk.
+    async retake () {
+      try {
+        await runJob(emptyLog)
+        await fillRows()
+        await runJob(returnFreePages)
+        await runJob(emptyLog)
+      } finally {
+        await refill()
+      }
     },
 
     // Without this, saves between deletions would wear the reserve down to nothing.

@@ -5,7 +5,7 @@ import { listLoose } from '@core/db/loose-files'
 import { removeLooseFiles } from '@core/media'
 import { recorderActions } from '@core/recorder'
 import { openLibrary } from '@core/storage'
-import { describeError, read, service } from '@core/utils'
+import { describeError, quietly, read, service } from '@core/utils'
 
 import { startupActions } from './actions'
 
@@ -32,11 +32,7 @@ export function * tidyUp (loosePaths) {
     service('db', 'fillReserve'),
     service('sqlite', 'requestPersistence')
   ]
-  for (const chore of chores) {
-    try {
-      yield chore
-    } catch {}
-  }
+  for (const chore of chores) yield quietly(chore)
 }
 
 export function * launch () {

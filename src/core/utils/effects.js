@@ -7,6 +7,13 @@ export const service = (name, method, ...args) => call(function * () {
   return yield call([yield getContext(name), method], ...args)
 })
 
+// For tidying that a later launch repeats. Its failure must not make work that has committed look failed.
+export const quietly = effect => call(function * () {
+  try {
+    yield effect
+  } catch {}
+})
+
 export const newId = () => service('ids', 'newId')
 export const now = () => service('clock', 'now')
 

@@ -1,5 +1,5 @@
 export { command, commandMiddleware, createReducer, event } from './actions'
-export { free, newId, now, read, service, write } from './effects'
+export { free, newId, now, quietly, read, service, write } from './effects'
 export { AppError, describeError, errorCodes, isFull, refusal } from './errors'
 export { inTurn, onEvery, onFirst, onLatest } from './guard'
 export { getRevision, libraryChanged, revisionReducer, workFailed } from './news'

@@ -2,7 +2,7 @@
 const assert = require('assert')
 const { createHash } = require('crypto')
 const fs = require('fs')
-const { join } = require('path')
+const { dirname, join } = require('path')
 
 const { readItems } = require('../../../src/core/db/item-reads')
 const { isIndexSound } = require('../../../src/core/db/search-index')
@@ -34,6 +34,15 @@ async function assertSound (app) {
 // The paths of all files under a folder, relative to it.
 const filesUnder = folder => fs.readdirSync(folder, { recursive: true }).filter(path => fs.statSync(join(folder, path)).isFile()).sort()
 
+// What a kill at this moment would leave. The reserve never changes in place, so its megabytes are linked.
+function copyLibrary (from, to) {
+  for (const path of filesUnder(from)) {
+    fs.mkdirSync(dirname(join(to, path)), { recursive: true })
+    const isWholePiece = path.includes('reserve') && fs.statSync(join(from, path)).size === 1e6
+    fs[isWholePiece ? 'linkSync' : 'copyFileSync'](join(from, path), join(to, path))
+  }
+}
+
 // Answers every dialog from now on with the first of `keys` that it offers, or dismisses it.
 function answerAlways (app, ...keys) {
   let answered = null
@@ -46,4 +55,4 @@ function answerAlways (app, ...keys) {
   })
 }
 
-module.exports = { answerAlways, assertSound, digest, filesUnder, readAllItems }
+module.exports = { answerAlways, assertSound, copyLibrary, digest, filesUnder, readAllItems }
