@@ -34,8 +34,8 @@ export const getRows = createSelector([getEntries, getView], arrangeRows, keptWh
 const getIds = createSelector([getEntries], entries => entries.map(entry => entry.id), keptWhileAlike)
 const getIndexes = createSelector([getIds], ids => new Map(ids.map((id, index) => [id, index])), LAST_ONLY)
 
-// Gives lookUp(entryId): what a row draws, or undefined. It is the same function until the entries or the view change.
-export const getRowLookup = createSelector([getEntries, getIndexes, getView], (entries, indexes, view) => entryId => {
+// Gives lookUp(entryId): what a row draws, or undefined.
+export const getRowLookup = createSelector([getEntries, getIndexes, getView, getCursor], (entries, indexes, view, cursor) => entryId => {
   const index = indexes.get(entryId)
   if (index === undefined) return undefined
   const { text, done, depth } = entries[index]
@@ -43,7 +43,14 @@ export const getRowLookup = createSelector([getEntries, getIndexes, getView], (e
   const hasSunk = isSunk(entries, index, view)
   // A sub-entry that sank without its parent must not seem to belong to the row above it.
   const isDetached = hasSunk && !isSunk(entries, parent, view)
-  return { text, done, depth: isDetached ? 0 : depth, hasSunk, parentId: depth ? entries[parent].id : null }
+  return {
+    text,
+    done,
+    hasSunk,
+    depth: isDetached ? 0 : depth,
+    parentId: depth ? entries[parent].id : null,
+    cursor: cursor?.entryId === entryId ? cursor : null
+  }
 }, LAST_ONLY)
 
 export const findEntry = (entries, entryId) => entries[indexOfEntry(entries, entryId)]

@@ -1,4 +1,6 @@
 // How a browser reports keys in a checklist. Enter and pastes need nothing here: they arrive as changed text.
+import { useEffect } from 'react'
+
 const WITH_COMMAND = { Enter: 'toggle', ']': 'indent', '[': 'outdent' }
 const WITH_ALT = { ArrowUp: 'moveUp', ArrowDown: 'moveDown' }
 
@@ -25,7 +27,7 @@ function caretKey ({ key, shiftKey, target }) {
 }
 
 const listener = (read, onCommand) => event => {
-  const command = !event.nativeEvent.isComposing && read(event)
+  const command = !(event.nativeEvent ?? event).isComposing && read(event)
   if (!command) return
   event.preventDefault()
   onCommand(command)
@@ -43,7 +45,14 @@ export const entryInput = {
     if (caret !== undefined) input.setSelectionRange(caret, caret)
   },
 
-  listProps: onCommand => ({ onKeyDown: listener(historyKey, onCommand) }),
+  // Undo and redo work wherever the focus is, except in another field or a dialog.
+  useHistoryKeys (onCommand) {
+    useEffect(() => {
+      const onKeyDown = listener(event => !event.target.closest('input, textarea, [role=dialog]') && historyKey(event), onCommand)
+      document.addEventListener('keydown', onKeyDown)
+      return () => document.removeEventListener('keydown', onKeyDown)
+    }, [onCommand])
+  },
 
   // react-native-web presses only buttons with Space.
   rowProps: onCommand => ({

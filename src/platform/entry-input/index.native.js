@@ -47,7 +47,7 @@ export const entryInput = {
     if (caret !== undefined) input.setSelection(caret, caret)
   },
 
-  listProps: () => null,
+  useHistoryKeys: () => {},
   rowProps: () => null,
   keepsFocus: null,
   // On Android, a tabIndex of -1 would keep the input from taking the focus at all.

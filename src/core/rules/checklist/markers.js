@@ -4,7 +4,7 @@ const SYMBOL = /^[•◦‣⁃∙·●○▪▫■◆◇❖➢➤►▸・\uf0a7
 const DASH = /^[-*+‐‑‒–—](?=\s|$|\[[ xX]\])/
 // Word's bullets are letters of a symbol font.
 const WORD_BULLET = /^[o§Øüv](?=\t|\s{3})/
-const NUMBER = /^(?:\(?\p{Nd}{1,3}(?:\.\d{1,2})*[.)](?=\s)|\p{Nd}{1,3}\)(?=\p{L})|（?\p{Nd}{1,3}[、．）](?!\p{Nd})|\d{1,2}(?:\.\d{1,2})+(?=\t\D))/u
+const NUMBER = /^(?:\p{Nd}{1,3}(?:\.[1-9]\d?)*[.)](?=\s)|\(\d{1,2}\)(?=\s)|\p{Nd}{1,3}\)(?=\p{L})|（?\p{Nd}{1,3}[、．）](?!\p{Nd}))/u
 const LETTER = /^\(?(?:[a-z]|[ivx]{2,5})(?:\)(?=\s)|\.(?=\t))/i
 const CERTAIN = [SYMBOL, DASH, WORD_BULLET, NUMBER, LETTER]
 
@@ -15,6 +15,7 @@ const SERIES = [
   { pattern: /^([a-z])\.(?=\s)/i, rank: letter => parseInt(letter, 36) - 9 },
   { pattern: /^([ivx]+)\.(?=\s)/i, rank: numeral => ROMAN.indexOf(numeral.toLowerCase()) + 1 }
 ]
+const SECTION = /^(\d{1,2})(?:\.\d{1,2})+(?=\s)/
 const TIGHT_DASH = /^-(?=\p{L}{2})/u
 
 const BOX = /^(?:\[(?:\s?|\s?([xX✓✔])\s?)\](?![([])|(?:[☐□▢❏❑◻⬜🔲]|([☑☒✓✔✅🗹]))[\ufe0e\ufe0f]?)/u
@@ -34,8 +35,14 @@ function seriesIn (lines, { pattern, rank }) {
 export function createMarkerReader (lines) {
   const series = SERIES.map(kind => seriesIn(lines, kind))
   const patterns = lines.filter(line => TIGHT_DASH.test(line)).length > 1 ? [...CERTAIN, TIGHT_DASH] : CERTAIN
+  // "2.1" numbers a line only in a list that has a "2." and a "2.1"; "1.5 l milk" is an amount.
+  const starts = new Set(lines.map(line => line.split(/\s/, 1)[0]))
+  const section = line => {
+    const chapter = SECTION.exec(line)?.[1]
+    return starts.has(`${chapter}.`) && (starts.has(`${chapter}.1`) || starts.has(`${chapter}.1.`)) ? SECTION : null
+  }
   return line => {
-    const bullet = patterns.find(pattern => pattern.test(line)) ?? series.map(match => match(line)).find(Boolean)
+    const bullet = patterns.find(pattern => pattern.test(line)) ?? [...series, section].map(match => match(line)).find(Boolean)
     const rest = bullet ? line.replace(bullet, '').trimStart() : line
     const box = BOX.exec(rest)
     return {

@@ -18,10 +18,11 @@ export function ChecklistEditor ({ id, entryId, firstInput }) {
   const store = useStore()
   const { entryInput } = useWidgets()
   const controls = useMemo(() => createControls(store, id), [store, id])
+  entryInput.useHistoryKeys(controls.run)
   useImperativeHandle(firstInput, () => ({ focus: () => controls.run('add') }), [controls])
   return (
     <ControlsContext value={controls}>
-      <View style={styles.editor} {...entryInput.listProps(controls.run)}>
+      <View style={styles.editor}>
         <StandInInput />
         <Progress />
         <EntryList foundId={entryId} />

@@ -19,6 +19,8 @@ import { useScrolling } from './use-scrolling'
 // In screens. A dragged row must stay drawn, so the window widens as the row travels.
 const WINDOW = 3
 const ROWS_PER_SCREEN = 5
+// A list keeps its first rows drawn wherever it is scrolled to, unless their number is lowered again.
+const FIRST_ROWS = 14
 const HANDLE_COLUMN = { right: 0, width: TARGET + GUTTER }
 const SPRING = { damping: 30, mass: 0.2, stiffness: 500, overshootClamping: true, energyThreshold: 1e-4 }
 
@@ -37,7 +39,7 @@ function FirstEntry () {
 export function EntryList ({ foundId }) {
   const { id, edit } = useControls()
   const rows = useSelector(state => getRows(state, id))
-  const { list, listProps, onRowLayout } = useScrolling(foundId)
+  const { list, listProps, onRowLayout, hasScrolled } = useScrolling(foundId)
   const [lifted, setLifted] = useState(null)
   const liftedId = lifted?.entryId
 
@@ -69,11 +71,11 @@ export function EntryList ({ foundId }) {
       keyExtractor={keyOf}
       renderItem={renderItem}
       ListEmptyComponent={FirstEntry}
-      initialNumToRender={14}
+      initialNumToRender={hasScrolled ? 1 : FIRST_ROWS}
       windowSize={WINDOW + 2 * (lifted?.screens ?? 0)}
       keyboardShouldPersistTaps='always'
       containerStyle={styles.list}
-      style={styles.list}
+      style={styles.scroller}
       contentContainerStyle={styles.content}
       activationDistance={4}
       dragHitSlop={HANDLE_COLUMN}
@@ -89,6 +91,8 @@ export function EntryList ({ foundId }) {
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  // A box of its own, so that a change in a row or around the list does not lay out the other again.
+  scroller: { position: 'absolute', width: '100%', height: '100%', contain: 'strict' },
   content: { paddingBottom: LINE_ROW },
   first: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 10, minHeight: LINE_ROW, paddingHorizontal: GUTTER }
 })

@@ -5,7 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux'
 import { IconButton } from '@components/icon-button'
 import { Tappable } from '@components/tappable'
 import { Text } from '@components/text'
-import { getCursor, getRowLookup } from '@core/checklists'
+import { getRowLookup } from '@core/checklists'
 import { isFilled } from '@core/rules/entries'
 import { colors, hairline, type } from '@styles'
 import { useWidgets } from '@views/hooks'
@@ -22,10 +22,9 @@ export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, lifte
   const { id, run } = useControls()
   const { entryInput } = useWidgets()
   const row = useSelector(state => getRowLookup(state, id)(entryId), shallowEqual)
-  const cursor = useSelector(state => getCursor(state, id)?.entryId === entryId ? getCursor(state, id) : null)
   if (!row) return null
 
-  const { text, done, depth, hasSunk, parentId } = row
+  const { text, done, depth, hasSunk, parentId, cursor } = row
   const name = isFilled(row) ? text : 'Blank entry'
   const readerProps = { accessibilityActions: READER_ACTIONS, onAccessibilityAction: event => run(event.nativeEvent.actionName, entryId) }
   const isCarried = Boolean(parentId) && parentId === liftedId

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react'
+import { useEffect, useMemo, useRef, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { getCursor, getRowLookup, getRows, getSession } from '@core/checklists'
@@ -9,7 +9,7 @@ import { createRowHeights, LINE_ROW } from './row-heights'
 // Rows that are drawn after a jump correct their estimated heights, so the target is followed for this long.
 const SETTLING_MS = 1000
 
-function createScroller (list, select) {
+function createScroller (list, select, onScroll) {
   const heights = createRowHeights(row => select(getRowLookup)(row)?.text ?? '')
   const port = { top: 0, height: 0 }
   let target = null
@@ -43,7 +43,10 @@ function createScroller (list, select) {
     listProps: {
       getItemLayout: heights.layoutOf,
       onContentSizeChange: follow,
-      onScrollOffsetChange: top => { port.top = top },
+      onScrollOffsetChange (top) {
+        port.top = top
+        if (top > 0) onScroll()
+      },
       onTouchMove: () => reveal(null),
       onWheel: () => reveal(null),
       // The list shrinks when the keyboard opens.
@@ -60,7 +63,8 @@ function createScroller (list, select) {
 export function useScrolling (foundId) {
   const { id, select } = useControls()
   const list = useRef(null)
-  const scroller = useMemo(() => createScroller(list, select), [select])
+  const [hasScrolled, setHasScrolled] = useState(false)
+  const scroller = useMemo(() => createScroller(list, select, () => setHasScrolled(true)), [select])
   const cursor = useSelector(state => getCursor(state, id))
   const spotlight = useSelector(state => getSession(state, id).spotlight)
 
@@ -68,5 +72,5 @@ export function useScrolling (foundId) {
   useEffect(() => { if (spotlight) scroller.reveal(spotlight.entryId) }, [spotlight, scroller])
   useEffect(() => { if (foundId) scroller.reveal(foundId, { isCentred: true }) }, [foundId, scroller])
 
-  return { list, ...scroller }
+  return { list, hasScrolled, ...scroller }
 }
