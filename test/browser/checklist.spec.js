@@ -84,7 +84,7 @@ test('Undo brings back deleted ticked entries', async ({ app, list, keys }) => {
   await list.shows(['a', 'x b', 'c', 'd', 'x e'])
 })
 
-test('Back straight after the last key keeps the whole entry', async ({ app, page, list, keys }) => {
+test('Back straight after the last key keeps the whole entry', async ({ app, list, keys }) => {
   // Pressed from inside the page, since a tap sent from here could take longer than 50 ms.
   await app.button('Back').evaluate(back => document.addEventListener('keyup', ({ key }) => key === '!' && back.click()))
   await keys.type('goggles!')
@@ -190,6 +190,10 @@ test.describe('a long list', () => {
     await list.reload()
     await list.scroller().evaluate(scroller => { scroller.scrollTop = 2000 })
     await expect(list.handle('entry 47')).toBeInViewport()
+    await list.handle('entry 42').tap()
+    await expect(app.dialog('entry 42')).toBeVisible()
+    await page.keyboard.press('Escape')
+    expect(await scrollTop()).toBe(2000)
     await dragOnto(app, list, 'entry 47', 'entry 45')
     await expect.poll(async () => (await list.rows()).join()).toContain('entry 44,entry 47,entry 45,entry 46,entry 48')
 
