@@ -7,7 +7,7 @@ const { inProject, readJson, readText, runNode } = require('./native/project')
 const { phoneSqliteDefines } = require('./native/sqlite-defines')
 
 const PHONE_VERSION = '3.39.4'
-const SUITES = ['test/core/db', 'test/core/search', 'test/core/checklists']
+const SUITES = ['test/core/db', 'test/core/search', 'test/core/checklists', 'test/core/storage/(damage|deleted-text|formats|full-storage)']
 const INSTALLED_DRIVER = inProject('node_modules/better-sqlite3')
 const CACHE = inProject('.cache/phone-sqlite')
 
