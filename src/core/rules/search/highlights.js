@@ -84,7 +84,7 @@ export function createHighlighter (terms) {
 
   // One marked line around a match.
   function snippetAt (text, range = [0, 0]) {
-    const from = Math.min(range[0], edge(text, range[0] - LEAD, 1, LEAD))
+    const from = range[0] < 1.5 * LEAD ? 0 : Math.min(range[0], edge(text, range[0] - LEAD, 1, LEAD))
     const to = edge(text, Math.max(from + SNIPPET_LENGTH, Math.min(range[1], from + LONGEST_SNIPPET)), 1, LONGEST_WORD)
     const parts = mark(oneLine(text.slice(from, to)))
     if (from > 0) parts.unshift(ELLIPSIS)
