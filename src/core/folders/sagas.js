@@ -2,12 +2,15 @@ import { call } from 'redux-saga/effects'
 
 import { deleteFolder, readFolder, saveFolder } from '@core/db/folders'
 import { removeLooseFiles } from '@core/media'
-import { confirm } from '@core/prompts'
+import { confirm, withProgress } from '@core/prompts'
 import { plural } from '@core/rules/wording'
 import { free, isFull, onFirst, read, refusal, write } from '@core/utils'
 
 import { folderActions } from './actions'
 import { folderList } from './list'
+
+// Fewer go too quickly for a dialog to be read.
+const MANY_ITEMS = 200
 
 function * storeFolder (folder) {
   return yield write(saveFolder, folder)
@@ -32,8 +35,10 @@ function * removeFolder (id) {
     message: `It holds ${plural(itemCount, 'item')}. This cannot be undone.`,
     verb: 'Delete'
   })
-  if (isConfirmed) yield call(removeLooseFiles, yield call(deleteWhole, id))
-  return isConfirmed
+  if (!isConfirmed) return false
+  const paths = yield itemCount < MANY_ITEMS ? call(deleteWhole, id) : withProgress({ title: 'Deleting', canCancel: false }, () => deleteWhole(id))
+  yield call(removeLooseFiles, paths)
+  return true
 }
 
 export const folderSagas = [

@@ -8,7 +8,7 @@ const CLOSE = { key: 'close', label: 'Close' }
 
 export const DAMAGE_QUESTION = {
   title: 'The database is damaged',
-  message: 'Some items may not open or save. Back up or export what still opens. Then Recover lets you restore a backup, and keeps the damaged files.',
+  message: 'Some items may not open or save. Export or copy what still opens. Then Recover lets you restore a backup, and keeps the damaged files.',
   choices: [{ key: 'recover', label: 'Recover' }, CLOSE]
 }
 
