@@ -1,13 +1,15 @@
 /* eslint-env jest */
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { sheet } from 'react-native-share'
 
 import { readPdf, stopPdfTools } from '../services/pdf-tools'
+import { samplePdf } from '../services/sample-pdf'
 import {
   add, addLink, addNote, back, choose, expectRows, field, find, launch, openFolder, press, startInFolder, tap, type
 } from './driver'
 import { device } from './fakes/device'
 import { makePicture } from './fakes/pictures'
+import { sound } from './fakes/sound'
 
 afterAll(stopPdfTools)
 
@@ -69,6 +71,60 @@ test('5: search and open', async () => {
   expect(await field('Note')).toHaveDisplayValue('mitochondria')
   await back()
   expect(await find('heading', 'Biology')).toBeOnTheScreen()
+})
+
+test('6: denied microphone', async () => {
+  device.deny('microphone')
+  await startInFolder()
+  await add('Voice')
+  await tap('Open Settings')
+  expect(device.settingsOpened).toBe(1)
+  expect(await screen.findByText('Add your first item')).toBeOnTheScreen()
+})
+
+test('7: record and play back', async () => {
+  await startInFolder()
+  await add('Voice')
+  await tap('Record')
+  await screen.findByText('Recording')
+  sound.pass(10_000)
+  await tap('Stop')
+  expect(await screen.findByTestId('duration')).toHaveTextContent('0:10')
+  fireEvent(await field('Position'), 'slidingComplete', 5)
+  await tap('Play')
+  await find('button', 'Pause')
+  await act(async () => sound.pass(1000))
+  expect(screen.getByTestId('position')).toHaveTextContent('0:06')
+  expect(sound.output()).toBe('speaker')
+  await press('radio', 'Earpiece')
+  await waitFor(() => expect(sound.output()).toBe('earpiece'))
+})
+
+test('8: import a PDF', async () => {
+  await startInFolder()
+  device.nextPick({ name: 'Cells.pdf', bytes: await samplePdf(3) })
+  await add('PDF')
+  await screen.findByText(/^3 pages · /)
+  await launch()
+  await openFolder('Biology')
+  await tap(/^Cells, /)
+  expect(await screen.findByTestId('pdf of 3 pages')).toBeOnTheScreen()
+})
+
+test('9: checklist progress', async () => {
+  await startInFolder()
+  await add('Checklist')
+  await type('Title', 'Kit')
+  await tap('Add entry')
+  await type('Entry', 'pen\nink\npad\nmap')
+  await press('checkbox', 'pen')
+  await press('checkbox', 'pad')
+  await back()
+  await launch()
+  await openFolder('Biology')
+  await tap(/^Kit, /)
+  expect(await find('checkbox', 'pad')).toBeChecked()
+  expect(screen.getByText('2/4 done')).toBeOnTheScreen()
 })
 
 test('10: export a folder', async () => {
