@@ -108,7 +108,7 @@ describe('the PDF', () => {
     const entry = (text, done, depth) => ({ id: `entry ${text}`, text, done, depth })
     await add({ type: 'pdf', title: 'Syllabus', pageCount: 3, fileSize: 9 })
     await add({ type: 'voice', title: 'Lecture', durationMs: 65000 })
-    await add({ type: 'checklist', checklist: [entry('Pack', false, 0), entry(' ', false, 0), entry('Pens', true, 1)] })
+    await add({ type: 'checklist', checklist: [entry('Pack', false, 0), entry(' ', false, 1), entry('Pens', true, 1)] })
     const pages = (await exportAndRead()).pages.slice(1)
 
     expect(textOf(pages)).toMatch(/1\/2 done\n☐\s*Pack\n☑\ufe0e?\s*Pens\n[^]*Lecture\nDuration 1:05\n[^]*Syllabus\n3 pages/)

@@ -41,7 +41,7 @@ export const cleanTitle = typed => isBlank(typed) ? '' : oneLine(storable(typed)
 export const shownTitle = item => item.title || shorten(kinds[item.type].defaultTitle(item), limits.title)
 
 export const previewOf = item =>
-  shorten(oneLine(shorten(kinds[item.type].preview(item).trimStart(), PREVIEW_LENGTH * 4)), PREVIEW_LENGTH)
+  shorten(oneLine(storable(shorten(kinds[item.type].preview(item).trimStart(), PREVIEW_LENGTH * 4))), PREVIEW_LENGTH)
 
 // Why the item cannot be stored, by field. Empty when it can.
 export const findProblems = item => pickBy({

@@ -6,7 +6,6 @@ import { addFileItem, keepTrying } from '@core/capture'
 import { findFolder } from '@core/db/folders'
 import { readItemNumbers } from '@core/db/item-reads'
 import { readPreferences, writePreferences } from '@core/db/preferences'
-import { MEDIA_FOLDER } from '@core/media'
 import { promptActions, withProgress } from '@core/prompts'
 import { limits } from '@core/rules/limits'
 import { errorCodes, newId, read, service } from '@core/utils'
@@ -44,14 +43,7 @@ export function * addRecording ({ path, durationMs }, place) {
   return yield call(addFileItem, path, { ...place, id, type: 'voice', durationMs })
 }
 
-// A phone moves a file in two steps, and a kill between them leaves it under a name that is not marked loose.
-function * takeBackHalfMoved (id) {
-  const moved = (yield service('files', 'list', MEDIA_FOLDER)).find(({ name }) => name.startsWith(id))
-  if (moved) yield service('files', 'move', `${MEDIA_FOLDER}/${moved.name}`, `recordings/${moved.name}`)
-}
-
-function * rescue (place, id) {
-  if (id) yield call(takeBackHalfMoved, id)
+function * rescue (place) {
   const folder = yield read(findFolder, place.folderId)
   const audio = yield call(collectAudio)
   if (!folder || !(audio?.durationMs >= limits.shortestRecordingMs)) {
@@ -67,7 +59,7 @@ export function * recoverRecording () {
   if (!unsavedRecording) return
   const { place, id } = JSON.parse(unsavedRecording)
   const wasSaved = id && (yield read(readItemNumbers, [id])).size
-  const news = !wasSaved && (yield withProgress({ title: 'Recovering recording', canCancel: false }, () => unlessDiscarded(rescue, place, id)))
+  const news = !wasSaved && (yield withProgress({ title: 'Recovering recording', canCancel: false }, () => unlessDiscarded(rescue, place)))
   if (news) yield announce(...news)
   yield call(forgetRecording)
 }

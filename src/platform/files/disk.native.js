@@ -42,21 +42,17 @@ export async function removeAbsolute (absolute) {
   }
 }
 
-export const arrivingAt = absolute => `${absolute}.part`
-
-// Android copies when it cannot rename and leaves what it wrote, so the file arrives under another name first.
+// One rename, so that a kill leaves the file under one of its two names.
 export async function moveAbsolute (from, to) {
   if (!await exists(from)) throw new Error('the file is missing')
-  const arriving = arrivingAt(to)
   await writing(async () => {
     await makeParent(to)
-    await removeAbsolute(arriving)
-    await moveFile(from, arriving).catch(async error => {
-      await removeAbsolute(arriving)
-      throw error
-    })
     // iOS refuses to move onto a file.
     await removeAbsolute(to)
-    await moveFile(arriving, to)
+    await moveFile(from, to).catch(async error => {
+      // Android copies when it cannot rename, and leaves what it wrote.
+      await removeAbsolute(to)
+      throw error
+    })
   })
 }

@@ -2,7 +2,7 @@ import { CachesDirectoryPath, TemporaryDirectoryPath, exists, stat } from '@dr.p
 import { File, FileMode } from 'expo-file-system'
 import once from 'lodash/once'
 
-import { absolutePath, arrivingAt, entriesOf, fileUrl, freeSpace, makeParent, moveAbsolute, removeAbsolute, writing } from './disk'
+import { absolutePath, entriesOf, fileUrl, freeSpace, makeParent, moveAbsolute, removeAbsolute, writing } from './disk'
 
 export { absolutePath, fileUrl, pathFromUri } from './disk'
 
@@ -26,11 +26,7 @@ export const files = {
 
   move: (from, to) => moveAbsolute(absolutePath(from), absolutePath(to)),
 
-  // A kill in the middle of a move leaves the file under its other name.
-  async remove (path) {
-    await removeAbsolute(absolutePath(path))
-    await removeAbsolute(arrivingAt(absolutePath(path)))
-  },
+  remove: path => removeAbsolute(absolutePath(path)),
 
   async openReader (path) {
     const handle = new File(fileUrl(path)).open(FileMode.ReadOnly)
