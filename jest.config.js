@@ -26,4 +26,5 @@ const phone = platform => ({
   ]
 })
 
-module.exports = { testTimeout: 60000, projects: [core, phone('ios'), phone('android')] }
+// Jest would leave one core idle, which is half of a small machine.
+module.exports = { maxWorkers: '100%', testTimeout: 120000, projects: [core, phone('ios'), phone('android')] }

@@ -68,7 +68,7 @@ export async function rebuildIndex (tx) {
   for (const ids of await listBatches(tx)) await addToIndex(tx, await readItems(tx, ids))
 }
 
-export async function isIndexCurrent (tx) {
+async function isIndexCurrent (tx) {
   if (!await tx.get("SELECT 1 FROM sqlite_master WHERE name = 'searchVersion'")) return false
   return (await tx.get('SELECT version FROM searchVersion'))?.version === FOLDING_VERSION
 }
