@@ -57,6 +57,16 @@ test('text typed while a save is under way is saved before the editor closes', a
   expect(await bodies()).toEqual(['ab'])
 })
 
+test('a change that is undone while it is being saved does not count as saved until the undoing is', async () => {
+  const id = await app.addItem({ folderId, body: 'old' })
+  await app.run(draftActions.open(id))
+  type(id, { body: 'new' }, true)
+  type(id, { body: 'old' }, true)
+  expect(app.select(getSaveStatus, id)).toBe('saving')
+  await app.until(state => getSaveStatus(state, id) === 'saved')
+  expect(await bodies()).toEqual(['old'])
+})
+
 test('an untouched or emptied new item is discarded, with no event', async () => {
   const id = await begin('note', ['exam'])
   type(id, { title: ' ', body: '\n' })

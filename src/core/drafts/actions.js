@@ -8,6 +8,7 @@ export const draftActions = {
   // { id, patch, isUrgent }. An urgent change is saved at once, and any other after a pause.
   changed: event('drafts/changed'),
   save: command('drafts/save'),
+  saveBegan: event('drafts/saveBegan'),
   saved: event('drafts/saved'),
   saveFailed: event('drafts/saveFailed'),
   saveAll: command('drafts/saveAll'),

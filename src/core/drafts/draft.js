@@ -6,7 +6,7 @@ import { isFilled } from '@core/rules/entries'
 
 // `item` is what the editor shows, and `baseline` what was last saved, or how a new item began.
 // `failure` is the error of the last save, until one succeeds.
-const Draft = Record({ item: null, baseline: null, isStored: false, failure: null })
+const Draft = Record({ item: null, baseline: null, isStored: false, isSaving: false, failure: null })
 
 export function createDraft (fields, isStored) {
   const item = createItemRecord(fields)
@@ -22,7 +22,9 @@ const asContent = item => item.merge({
   tickedToBottom: false
 })
 
-export function isUnsaved ({ item, baseline, isStored }) {
+export function isUnsaved ({ item, baseline, isStored, isSaving }) {
+  // Undo can bring the item back to its baseline while a save is replacing that.
+  if (isSaving) return true
   if (item === baseline) return false
   return isStored ? changesAnything(item, baseline) : changesAnything(asContent(item), asContent(baseline))
 }

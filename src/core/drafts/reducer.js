@@ -11,7 +11,8 @@ const updating = change => (drafts, payload) =>
 export const draftsReducer = createReducer(Map(), {
   [draftActions.opened]: (drafts, { item, isStored }) => drafts.set(item.id, createDraft(item, isStored)),
   [draftActions.changed]: updating((draft, { patch }) => draft.set('item', draft.item.merge(patch))),
-  [draftActions.saved]: updating((draft, { baseline, isStored }) => draft.merge({ baseline, isStored, failure: null })),
-  [draftActions.saveFailed]: updating((draft, { failure }) => draft.merge({ failure })),
+  [draftActions.saveBegan]: updating(draft => draft.set('isSaving', true)),
+  [draftActions.saved]: updating((draft, { baseline, isStored }) => draft.merge({ baseline, isStored, isSaving: false, failure: null })),
+  [draftActions.saveFailed]: updating((draft, { failure }) => draft.merge({ isSaving: false, failure })),
   [draftActions.dropped]: (drafts, id) => drafts.delete(id)
 })

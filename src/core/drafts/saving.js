@@ -18,6 +18,7 @@ function * store (draft) {
     if (draft.failure) yield put(draftActions.saved({ id: item.id, baseline, isStored }))
     return
   }
+  yield put(draftActions.saveBegan({ id: item.id }))
   try {
     yield write(isStored ? updateItem : createItem, item.toObject(), baseline.toObject())
   } catch (error) {
