@@ -35,6 +35,13 @@ function driveChecklist (app) {
       await app.choose(name)
     },
 
+    // The rows are shown now, and again after a reload.
+    async keeps (rows, title) {
+      await list.shows(rows)
+      await list.reload(title)
+      await list.shows(rows)
+    },
+
     async reload (title = 'Kit') {
       await expect(app.text('Saved')).toBeVisible()
       await app.open()

@@ -78,6 +78,7 @@ async function visitFiles (app, visit) {
 async function visitFolder (app, visit) {
   await visit('folder')
   await app.tap('Add item')
+  await expect(app.dialog('Menu')).toBeVisible()
   await visit('menu')
   await app.page.keyboard.press('Escape')
   await app.button(/^Options for Nucleophilic/).tap()
