@@ -4,7 +4,11 @@ const fs = require('fs')
 const { findOnPath, installFromDebian, succeeds } = require('./programs')
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable']
-const QUIET_FLAGS = ['--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic']
+const QUIET_FLAGS = [
+  '--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic',
+  // An emulated GPU and the browser's own toolbar pages would take a quarter of each test's time.
+  '--disable-gpu', '--disable-software-rasterizer', '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIReloadButton,InitialWebUI'
+]
 
 const findChromium = () => process.env.CHROMIUM_PATH ?? findOnPath(NAMES) ??
   [require('playwright-core').chromium.executablePath()].find(file => fs.existsSync(file))
