@@ -6,8 +6,8 @@ const { findOnPath, installFromDebian, succeeds } = require('./programs')
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable']
 const QUIET_FLAGS = [
   '--disable-background-networking', '--disable-component-update', '--disable-sync', '--disable-quic',
-  // An emulated GPU and the browser's own toolbar pages would take a quarter of each test's time.
-  '--disable-gpu', '--disable-software-rasterizer', '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIReloadButton,InitialWebUI'
+  // An emulated GPU would only slow each test.
+  '--disable-gpu', '--disable-software-rasterizer'
 ]
 
 const findChromium = () => process.env.CHROMIUM_PATH ?? findOnPath(NAMES) ??
