@@ -1,5 +1,5 @@
 // How a browser reports keys in a checklist. Enter and pastes need nothing here: they arrive as changed text.
-import { useEffect } from 'react'
+import { useEffect, useLayoutEffect, useState } from 'react'
 
 const WITH_COMMAND = { Enter: 'toggle', ']': 'indent', '[': 'outdent' }
 const WITH_ALT = { ArrowUp: 'moveUp', ArrowDown: 'moveDown' }
@@ -35,10 +35,16 @@ const listener = (read, onCommand) => event => {
 
 export const entryInput = {
   // Props for the input of the entry being edited.
-  useProps: ({ onText, onCommand }) => ({
-    onChangeText: onText,
-    onKeyPress: listener(event => historyKey(event) || rowKey(event) || caretKey(event), onCommand)
-  }),
+  useProps ({ onText, onCommand }) {
+    // react-native-web puts the caret back in an effect after mounting, which would move it behind a key that
+    // came first. Drawing again at once makes React run that effect before any key can arrive.
+    const [, setIsMounted] = useState(false)
+    useLayoutEffect(() => setIsMounted(true), [])
+    return {
+      onChangeText: onText,
+      onKeyPress: listener(event => historyKey(event) || rowKey(event) || caretKey(event), onCommand)
+    }
+  },
 
   focus (input, caret) {
     input.focus({ preventScroll: true })
