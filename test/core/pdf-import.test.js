@@ -22,6 +22,8 @@ test.each([
   ['Draft v1.2', 'Draft v1.2'],
   [' two\nlines .pdf', 'two lines'],
   [`${'😀'.repeat(130)}.pdf`, '😀'.repeat(120)],
+  ['\u200eRe\u0301sume\u0301.pdf\u200e', 'Résumé'],
+  [`${'한'.repeat(100).normalize('NFD')}.pdf`, '한'.repeat(100)],
   ['.pdf', expect.stringMatching(/^PDF \d/)],
   [null, expect.stringMatching(/^PDF \d/)]
 ])('the title of %j', async (name, title) => {

@@ -1,12 +1,14 @@
 // Turns what a backup holds into what the library stores, or throws a refusal that names the field.
 import mapValues from 'lodash/mapValues'
+import omit from 'lodash/omit'
 import pickBy from 'lodash/pickBy'
 import uniq from 'lodash/uniq'
 
 import { blankItem, findProblems, kinds, normalise, shownTitle } from '@core/kinds'
 import { folderNameProblem, folderSorts } from '@core/rules/folders'
 import { limits } from '@core/rules/limits'
-import { isLongerThan, storable } from '@core/rules/text'
+import { isWebAddress } from '@core/rules/links'
+import { isBlank, isLongerThan, storable } from '@core/rules/text'
 import { cleanTag } from '@core/rules/tags'
 import { refusal } from '@core/utils'
 
@@ -29,7 +31,10 @@ const count = rule(isCount)
 const time = rule(value => isCount(value) && value <= LAST_TIME)
 // Ids serve as keys of plain objects, so "constructor" is not one.
 const id = rule(value => isText(value) && /^[\w.:-]{1,100}$/.test(value) && !(value in {}))
-const tagName = rule(value => isText(value) && /^[^,]+$/.test(cleanTag(value)) && !isLongerThan(cleanTag(value), limits.tag), cleanTag)
+// What another version let the owner type is no reason to refuse a library.
+const storedTag = value => cleanTag(value) || storable(value).trim()
+const tagName = rule(value => isText(value) && /^[^,]+$/.test(storedTag(value)) && !isLongerThan(storedTag(value), limits.tag), storedTag)
+const folderName = rule(isText, value => value.trim() && isBlank(value) ? 'Untitled' : storable(value))
 const oneOf = values => rule(value => values.includes(value))
 const optional = check => (value, name) => (value ?? null) === null ? null : check(value, name)
 const listOf = (check, most = Infinity) =>
@@ -43,7 +48,7 @@ function refuseIf (problem) {
 
 const folderFields = record({
   id,
-  name: text,
+  name: folderName,
   color: rule(value => isText(value) && /^#[\da-f]{6}$/i.test(value)),
   sortOrder: count,
   createdAt: time,
@@ -84,8 +89,9 @@ function item (value, name) {
   const isMisplaced = (whole.file !== null && !hasFile(whole.type)) ||
     (whole.url !== null && whole.type !== 'link') || (whole.checklist.length > 0 && whole.type !== 'checklist')
   refuseIf(isMisplaced && 'An item has content that its type cannot hold.')
-  refuseIf(Object.values(findProblems(whole))[0])
-  return normalise(whole)
+  const kept = isWebAddress(whole.url) ? { url: whole.url } : {}
+  refuseIf(Object.values(omit(findProblems(whole), Object.keys(kept)))[0])
+  return { ...normalise(whole), ...kept }
 }
 
 export function itemRecord (stored) {

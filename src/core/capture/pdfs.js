@@ -2,7 +2,7 @@ import { call, delay, put, race, take } from 'redux-saga/effects'
 
 import { withProgress } from '@core/prompts'
 import { limits } from '@core/rules/limits'
-import { oneLine, shorten, storable } from '@core/rules/text'
+import { cleanLine, shorten } from '@core/rules/text'
 import { formatSize } from '@core/rules/wording'
 import { createReducer, newId, quietly, refusal, service } from '@core/utils'
 
@@ -19,7 +19,7 @@ export const pdfOnTrialReducer = createReducer(null, { [captureActions.pdfTried]
 
 export const getPdfOnTrial = state => state.get('pdfOnTrial')
 
-const titleOf = fileName => shorten(oneLine(storable(fileName ?? '').replace(/\.pdf\s*$/i, '')), limits.title).trim()
+const titleOf = fileName => shorten(cleanLine(fileName ?? '').replace(/\.pdf$/i, ''), limits.title).trim()
 
 function checkSize (size) {
   if (size === 0) throw refusal(UNREADABLE_PDF)

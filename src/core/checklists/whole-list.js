@@ -4,12 +4,12 @@ import { getContext, put, putResolve, select } from 'redux-saga/effects'
 
 import { createItem } from '@core/db/item-writes'
 import { draftActions, getDraftItem } from '@core/drafts'
-import { cleanTitle, findProblems, kinds } from '@core/kinds'
+import { findProblems, kinds } from '@core/kinds'
 import { notify, offer } from '@core/notices'
 import { formatList, parseList } from '@core/rules/checklist/text-form'
 import { createEntry } from '@core/rules/checklist/writing'
 import { limits } from '@core/rules/limits'
-import { shorten } from '@core/rules/text'
+import { cleanLine, shorten } from '@core/rules/text'
 import { refusal, write } from '@core/utils'
 
 import { checklistActions } from './actions'
@@ -26,7 +26,7 @@ export function * duplicateList (id) {
     id: ids.newId(),
     folderId,
     type,
-    title: cleanTitle(title) && shorten(cleanTitle(title), limits.title - COPY_SUFFIX.length) + COPY_SUFFIX,
+    title: cleanLine(title) && shorten(cleanLine(title), limits.title - COPY_SUFFIX.length) + COPY_SUFFIX,
     tags,
     tickedToBottom,
     checklist: checklist.map(entry => createEntry(ids.newId(), entry))

@@ -1,4 +1,5 @@
-import { cleanFolderName, folderNameProblem, nameSortKey } from '@core/rules/folders'
+import { folderNameProblem, nameSortKey } from '@core/rules/folders'
+import { cleanLine } from '@core/rules/text'
 import { refusal } from '@core/utils/errors'
 
 import { recordEvent } from './activity'
@@ -29,7 +30,7 @@ export async function readFolder (tx, id) {
 export function nameColumns (typed) {
   const problem = folderNameProblem(typed)
   if (problem) throw refusal(problem)
-  const name = cleanFolderName(typed)
+  const name = cleanLine(typed)
   return { name, nameKey: nameSortKey(name) }
 }
 

@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy'
 
 import { lengthProblem, limits } from '@core/rules/limits'
-import { isBlank, oneLine, shorten, storable } from '@core/rules/text'
+import { cleanLine, oneLine, shorten, storable } from '@core/rules/text'
 
 import { checklist } from './checklist'
 import { link } from './link'
@@ -36,8 +36,6 @@ export const blankItem = {
   checklist: []
 }
 
-export const cleanTitle = typed => isBlank(typed) ? '' : oneLine(storable(typed))
-
 export const shownTitle = item => item.title || shorten(kinds[item.type].defaultTitle(item), limits.title)
 
 export const previewOf = item =>
@@ -45,7 +43,7 @@ export const previewOf = item =>
 
 // Why the item cannot be stored, by field. Empty when it can.
 export const findProblems = item => pickBy({
-  title: lengthProblem('A title', cleanTitle(item.title), limits.title),
+  title: lengthProblem('A title', cleanLine(item.title), limits.title),
   body: lengthProblem(kinds[item.type].bodyName, item.body, limits.body),
   ...kinds[item.type].problems(item)
 })
@@ -54,7 +52,7 @@ export const findProblems = item => pickBy({
 export const normalise = item => ({
   ...blankItem,
   ...item,
-  title: cleanTitle(item.title ?? ''),
+  title: cleanLine(item.title ?? ''),
   body: storable(item.body ?? ''),
   ...kinds[item.type].normalise(item)
 })

@@ -1,7 +1,7 @@
 import deburr from 'lodash/deburr'
 
 import { lengthProblem, limits } from './limits'
-import { isBlank, oneLine, storable } from './text'
+import { cleanLine, isBlank } from './text'
 
 // Each has at least 3:1 contrast with white, as it also tints icons.
 export const swatches = [
@@ -25,12 +25,11 @@ export const folderSorts = [
   { key: 'created', label: 'Created' }
 ]
 
-export const cleanFolderName = typed => oneLine(storable(typed))
-
-export const folderNameProblem = typed => isBlank(cleanFolderName(typed))
+export const folderNameProblem = typed => isBlank(typed)
   ? 'Give the folder a name.'
-  : lengthProblem('A folder name', cleanFolderName(typed), limits.folderName)
+  : lengthProblem('A folder name', cleanLine(typed), limits.folderName)
 
 // Sorts as plain text the way people sort names: no case or accents, and "Week 2" before "week 10".
 export const nameSortKey = name => deburr(name.normalize('NFKD').toLowerCase())
+  .replace(/[٠-٩۰-۹]/g, digit => digit.charCodeAt(0) % 16)
   .replace(/0*(\d+)/g, (_, digits) => String(digits.length).padStart(2, '0') + digits)

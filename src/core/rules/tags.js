@@ -1,13 +1,22 @@
 import { lengthProblem, limits } from './limits'
-import { oneLine, storable, withoutInvisibles } from './text'
+import { cleanLine, halfWidth } from './text'
 
-// Commas of every keyboard, line breaks, and the gap in "#exam #week1".
-const SEPARATOR = /[,，、،\r\n\t]|\s(?=[#＃]\S)/
+// Commas and semicolons of every keyboard, and line breaks. "tl;dr" is one tag.
+const SEPARATOR = /[,，、،；؛\t\n\v\f\r\u0085\u2028\u2029]|;\s/
+// "#️⃣" is a picture.
+const MARKER = /^(?:\s|#(?!\ufe0f)|[-*•]\s)+/
+const QUOTED = /^["“„«]([^"“”«»]*)["”“»]$/
 
 export const hasTagSeparator = typed => SEPARATOR.test(typed)
 
-export const cleanTag = typed =>
-  oneLine(withoutInvisibles(storable(typed)).replace(/^[\s#＃]+/, '')).toLowerCase().normalize('NFC')
+// Keyboards differ in their apostrophes and in the width of their letters, and "İ" keeps its dot in lower case.
+export function cleanTag (typed) {
+  const name = halfWidth(cleanLine(typed)).toLowerCase().replace(/[‘’]/g, "'").replace(/i\u0307+/g, 'i').replace(MARKER, '')
+  return QUOTED.test(name) ? cleanTag(name.slice(1, -1)) : cleanLine(name)
+}
+
+// Only once the typing is over, as "#exam #w" may go on. "week #1" and "c#" are one tag each.
+const splitHashtags = part => part.split(/^\s*[#＃]/.test(part) ? /(?=[#＃][^\s#＃])/ : /\s(?=[#＃]\p{L})/u)
 
 function tagProblem (name, tags) {
   if (tags.length >= limits.tagsPerItem) return `An item can have ${limits.tagsPerItem} tags. Remove one to add another.`
@@ -19,7 +28,7 @@ export function withTypedTags (current, typed) {
   const tags = [...current]
   const refused = []
   let problem = null
-  for (const part of typed.split(SEPARATOR)) {
+  for (const part of typed.split(SEPARATOR).flatMap(splitHashtags)) {
     const name = cleanTag(part)
     if (!name || tags.includes(name)) continue
     const reason = tagProblem(name, tags)

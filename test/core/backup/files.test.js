@@ -64,6 +64,14 @@ const withFolder = fields => () => rezip(FIXTURE, editJson('folders/0001.json', 
 const withManifest = fields => () => rezip(FIXTURE, editJson(MANIFEST, json => Object.assign(json, fields)))
 const without = ending => () => repack(name => name.endsWith(ending) ? [] : name)
 
+test('a name, tag or address that could not be typed today does not stop a restore', async () => {
+  const url = 'https://www,example.org/a,'
+  const zip = rezip(withItem('link', { url, tags: ['\ufffc'] })(), editJson('folders/0001.json', ({ folders }) => { folders[0].name = '\u200d' }))
+  const library = await libraryFrom(zip)
+  expect(library.item).toContainEqual(expect.objectContaining({ url }))
+  expect([...library.folder, ...library.tag].map(row => row.name)).toEqual(expect.arrayContaining(['Untitled', '\ufffc']))
+})
+
 test.each([
   ['an empty file', () => writeTemp(''), 'not a backup'],
   ['a PDF', () => writeTemp('%PDF-1.7 '.repeat(50)), 'not a backup'],

@@ -10,6 +10,7 @@ import { draftActions } from '@core/drafts'
 import { normalise } from '@core/kinds'
 import { getNotice } from '@core/notices'
 import { getPreferences } from '@core/preferences'
+import { parseLink } from '@core/rules/links'
 import { withTypedTags } from '@core/rules/tags'
 import { storable } from '@core/rules/text'
 import { searchActions } from '@core/search'
@@ -66,7 +67,7 @@ test('whatever the library can store comes back', async () => {
   const text = maxLength => fc.string({ unit: fc.oneof(fc.string({ unit: 'binary', maxLength: 1 }), fc.constantFrom(...' \n#\0\ufeff\u200bİ"\\', '\ud83d')), maxLength })
   const fields = fc.oneof(
     fc.record({ body: text(60) }),
-    fc.record({ type: fc.constant('link'), url: text(12).map(rest => `example.org/${rest}`) }),
+    fc.record({ type: fc.constant('link'), url: text(12).map(rest => `example.org/${rest}`).filter(url => parseLink(url).url) }),
     fc.record({ type: fc.constant('checklist'), checklist: fc.array(fc.record({ id: fc.uuid(), text: text(20).map(storable), done: fc.boolean(), depth: fc.nat(1) })) })
   )
   const common = fc.record({ title: text(30), pinned: fc.boolean(), tags: fc.array(text(8)).map(typed => withTypedTags([], typed.join()).tags) })

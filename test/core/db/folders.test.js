@@ -20,7 +20,7 @@ async function names (sort) {
 
 test('folders sort naturally by name, and newest first by date', async () => {
   const ids = []
-  for (const name of ['week 10', ' Week 2 ', 'Éco', 'zoo', 'zoo']) {
+  for (const name of ['week 10', '\u200e Week 2 ', 'E\u0301co', 'zoo', 'zoo']) {
     clock.time++
     ids.push(await app.addFolder(name))
   }
