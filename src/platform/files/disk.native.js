@@ -1,6 +1,6 @@
 // The phone's disk by absolute path, for adapters only.
 import {
-  CachesDirectoryPath, DocumentDirectoryPath, exists, getFSInfo, mkdir, moveFile, readDir, unlink
+  CachesDirectoryPath, DocumentDirectoryPath, exists, getFSInfo, mkdir, moveFile, readDir, stat, unlink
 } from '@dr.pogodin/react-native-fs'
 
 import { storageFull } from '@core/utils/errors'
@@ -30,6 +30,8 @@ export async function writing (action) {
   }
 }
 
+export const sizeOf = async absolute => await exists(absolute) ? (await stat(absolute)).size : null
+
 export const entriesOf = async folder => await exists(folder) ? readDir(folder) : []
 
 export const makeParent = absolute => mkdir(absolute.slice(0, absolute.lastIndexOf('/')))
@@ -42,7 +44,7 @@ export async function removeAbsolute (absolute) {
   }
 }
 
-// One rename, so that a kill leaves the file under one of its two names.
+// A rename, or on Android a copy where that is refused. After a kill, `from` is whole if it exists, and otherwise `to` is.
 export async function moveAbsolute (from, to) {
   if (!await exists(from)) throw new Error('the file is missing')
   await writing(async () => {

@@ -1,8 +1,8 @@
-import { CachesDirectoryPath, TemporaryDirectoryPath, exists, stat } from '@dr.pogodin/react-native-fs'
+import { CachesDirectoryPath, TemporaryDirectoryPath, exists } from '@dr.pogodin/react-native-fs'
 import { File, FileMode } from 'expo-file-system'
 import once from 'lodash/once'
 
-import { absolutePath, entriesOf, fileUrl, freeSpace, makeParent, moveAbsolute, removeAbsolute, writing } from './disk'
+import { absolutePath, entriesOf, fileUrl, freeSpace, makeParent, moveAbsolute, removeAbsolute, sizeOf, writing } from './disk'
 
 export { absolutePath, fileUrl, pathFromUri } from './disk'
 
@@ -22,7 +22,7 @@ export const files = {
     return entries.filter(entry => entry.isFile()).map(({ name, size }) => ({ name, size }))
   },
 
-  size: async path => await isPresent(path) ? (await stat(absolutePath(path))).size : null,
+  size: path => sizeOf(absolutePath(path)),
 
   move: (from, to) => moveAbsolute(absolutePath(from), absolutePath(to)),
 

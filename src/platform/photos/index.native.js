@@ -1,11 +1,13 @@
 import { MAX_PHOTO_PIXELS } from '@core/rules/photo'
-import { storageFull } from '@core/utils/errors'
+import { refusal, storageFull } from '@core/utils/errors'
 
 import { files } from '../files'
-import { absolutePath, moveAbsolute, pathFromUri, removeAbsolute, writing } from '../files/disk'
+import { absolutePath, blameFullDisk, moveAbsolute, pathFromUri, removeAbsolute, sizeOf } from '../files/disk'
 import { discard, pick, recoverPicks } from './picks'
 import { redraw } from './redraw'
 import { EXPORT_QUALITY, STORED_QUALITY, newScratchPath, peek } from './shared'
+
+const notHandedOver = () => refusal('The phone did not hand over this photo. If it is in the cloud, download it first.')
 
 // Android's encoder stops without an error when the disk fills.
 async function isWhole (path, { ending }) {
@@ -32,9 +34,10 @@ export const photos = {
 
   // A photo just taken exists nowhere else, so after a failure the pick can be prepared again, until it is discarded.
   async prepare (picked) {
+    // When a download or a write fails, iOS names a copy that it never wrote, and Android an empty one.
+    if (!await sizeOf(picked)) throw await blameFullDisk(notHandedOver())
     const original = newScratchPath('original')
-    // On a full disk, iOS names a copy that it never wrote.
-    await writing(() => moveAbsolute(picked, absolutePath(original)))
+    await moveAbsolute(picked, absolutePath(original))
     try {
       const path = await keepInScratch(await redraw(original, MAX_PHOTO_PIXELS, { compress: STORED_QUALITY }))
       await discard([picked, absolutePath(original)])

@@ -11,6 +11,9 @@ import { cameraDenied } from './shared'
 // Clearing the scratch folder spares this one.
 const RECOVERED_FOLDER = `${CachesDirectoryPath}/recovered-photos`
 
+// On iOS, swiping a sheet away can answer twice, and React Native ends the app at the second answer.
+const OPTIONS = { mediaType: 'photo', presentationStyle: 'fullScreen' }
+
 const unfinished = new Set()
 
 const androidCopies = async () =>
@@ -18,9 +21,9 @@ const androidCopies = async () =>
 
 // The system's library pickers hand over only what is chosen, and need no permission.
 async function launch (source) {
-  if (source === 'library') return launchImageLibrary({ mediaType: 'photo', selectionLimit: 0, assetRepresentationMode: 'compatible' })
+  if (source === 'library') return launchImageLibrary({ ...OPTIONS, selectionLimit: 0, assetRepresentationMode: 'compatible' })
   if (!await permissions.request('camera')) throw cameraDenied()
-  return launchCamera({ mediaType: 'photo', presentationStyle: 'fullScreen' })
+  return launchCamera(OPTIONS)
 }
 
 async function describeFailure (source, errorCode) {

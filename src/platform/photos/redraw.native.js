@@ -7,7 +7,7 @@ import { formatAt, notAPicture } from './shared'
 
 const SAVE_FORMATS = { jpg: SaveFormat.JPEG, png: SaveFormat.PNG }
 
-// A full disk makes the picker hand over an empty or cut-short copy, with no error.
+// A full disk makes the picker hand over a cut-short copy, with no error.
 async function rejectUnreadable () {
   throw await blameFullDisk(notAPicture())
 }
