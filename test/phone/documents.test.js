@@ -41,6 +41,13 @@ test('a copy onto a full disk says so, and leaves nothing', async () => {
   expect(device.allFiles()).toEqual([])
 })
 
+if (!device.isIos) {
+  test('a copy that fills the disk says so, and leaves nothing', async () => {
+    await expect(documents.copyIn(await pickOne({ fillsDisk: true }), 'scratch/in.pdf')).rejects.toMatchObject({ code: 'STORAGE_FULL' })
+    expect(device.allFiles()).toEqual([])
+  })
+}
+
 describe('saving', () => {
   const save = async () => {
     await documents.copyIn(await pickOne(), 'scratch/out.zip')

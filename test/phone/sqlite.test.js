@@ -34,6 +34,11 @@ test('a full disk is classed as such', async () => {
   expect(await database.execute('INSERT INTO kept VALUES (1)').catch(describeError)).toMatchObject({ code: 'STORAGE_FULL' })
 })
 
+test('a first launch on a full disk names the cause', async () => {
+  device.fillDisk()
+  expect(await sqlite.open(NAME).catch(describeError)).toMatchObject({ code: 'STORAGE_FULL' })
+})
+
 test('errors come in the words of SQLite', async () => {
   await expect((await openWithTable()).execute('SELECT * FROM absent')).rejects.toThrow(/^no such table: absent$/)
 })

@@ -83,6 +83,20 @@ describe('the manifest', () => {
   })
 })
 
+describe('a full disk, on which these libraries would end the app,', () => {
+  const sourceOf = (name, file) => readText(androidFolderOf(name), 'src/main/java/com', file)
+
+  test('makes the camera answer with an error', () => {
+    expect(sourceOf('react-native-image-picker', 'imagepicker/ImagePickerModuleImpl.java'))
+      .toMatch(/createFile\(reactContext, "jpg"\);\s+if \(file == null\) \{\s+callback\.invoke\(getErrorMap\(errOthers[^}]+return;/)
+  })
+
+  test("makes the document picker's copy reject", () => {
+    expect(sourceOf('@react-native-documents/picker', 'reactnativedocumentpicker/RNDocumentPickerModule.kt'))
+      .toMatch(/try \{\s+val results = fileOps\.copyFilesToLocalStorage\([^}]+\} catch \(e: Exception\) \{\s+promise\.reject\(e\)/)
+  })
+})
+
 describe('resources', () => {
   test('every reference has a definition', async () => {
     const files = findFiles('android/app/src/main/res', /\.\w+$/)

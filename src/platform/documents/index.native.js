@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 
 import { AppError, errorCodes as ownCodes, isFull, refusal } from '@core/utils/errors'
 
-import { absolutePath, blameFullDisk, entriesOf, moveAbsolute, pathFromUri, removeAbsolute, urlFromPath } from '../files/disk'
+import { absolutePath, blameFullDisk, entriesOf, moveAbsolute, pathFromUri, removeAbsolute, urlFromPath, writing } from '../files/disk'
 import { newId } from '../ids'
 import { afterSheetCloses } from '../share/closing'
 
@@ -36,7 +36,7 @@ export const documents = {
   async copyIn (picked, path) {
     const fileName = newId()
     try {
-      const [copy] = await keepLocalCopy({ files: [{ uri: picked.uri, fileName }], destination: 'cachesDirectory' })
+      const [copy] = await writing(() => keepLocalCopy({ files: [{ uri: picked.uri, fileName }], destination: 'cachesDirectory' }))
       if (copy.status !== 'success') throw await blameFullDisk(refusal('This file is empty, or the app that holds it did not hand it over'))
       const copyPath = pathFromUri(copy.localUri)
       await moveAbsolute(copyPath, absolutePath(path))

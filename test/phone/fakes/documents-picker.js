@@ -1,5 +1,6 @@
 // Follows the Swift and Kotlin of @react-native-documents/picker 12.1. Queue a pick with device.nextPick({ name, bytes }),
-// adding `isAnonymous` for a provider that tells neither name nor size. `saver.saved` holds what was saved.
+// adding `isAnonymous` for a provider that tells neither name nor size, or `fillsDisk` for a file that Android has room
+// for only a part of. `saver.saved` holds what was saved.
 const { randomUUID } = require('crypto')
 const fs = require('fs')
 const path = require('path')
@@ -31,19 +32,22 @@ async function pick () {
     return [{ ...details, uri: pathToFileURL(copy).href }]
   }
   const uri = `content://documents/${randomUUID()}`
-  provided.set(uri, bytes)
+  provided.set(uri, chosen)
   return [{ ...details, uri }]
 }
 
 function copyFromProvider (uri, target) {
-  const bytes = provided.get(uri)
+  const { bytes, fillsDisk } = provided.get(uri)
+  if (fillsDisk) device.fillDisk()
   fs.writeFileSync(target, device.isDiskFull ? bytes.subarray(0, 1) : bytes)
   if (device.isDiskFull) throw new Error('write failed: ENOSPC (No space left on device)')
   if (!bytes.length) throw new Error('No data was copied to the destination file')
 }
 
-// A failure resolves, and leaves the folder with whatever was written.
+// A failed copy resolves, and leaves the folder with whatever was written. Android rejects when it cannot make the folder.
 async function keepLocalCopy ({ files, destination }) {
+  if (device.isDiskFull && !device.isIos) throw new Error(`Failed to create directory at ${device.caches}`)
+  if (device.isDiskFull) return files.map(({ uri }) => ({ status: 'error', sourceUri: uri, copyError: 'Failed to create destination directory' }))
   const folder = path.join(destination === 'documentDirectory' ? device.documents : device.caches, randomUUID())
   fs.mkdirSync(folder)
   return files.map(({ uri, fileName }) => {

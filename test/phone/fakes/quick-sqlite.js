@@ -1,4 +1,5 @@
 // Follows cpp/JSIHelper.cpp and cpp/sqliteBridge.cpp of react-native-quick-sqlite 8.2, over a real SQLite.
+const fs = require('fs')
 const path = require('path')
 const Database = require('better-sqlite3')
 
@@ -36,7 +37,9 @@ function run (connection, sql, params) {
 }
 
 function open ({ name }) {
-  const database = new Database(path.join(device.documents, name))
+  const file = path.join(device.documents, name)
+  if (device.isDiskFull && !fs.existsSync(file)) throw new Error('unable to open database file')
+  const database = new Database(file)
   // better-sqlite3 turns these on, and the phone's build does not.
   database.pragma('foreign_keys = OFF')
   connections.set(name, { database, hasChanges: false })
