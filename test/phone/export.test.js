@@ -199,6 +199,29 @@ describe('when things go wrong', () => {
     expect((await exportAndRead()).pages).toHaveLength(2)
   })
 
+  describe('photos that compress badly', () => {
+    // What follows the end of a JPEG is ignored.
+    const scaleTo = lengthAt => jest.spyOn(services.photos, 'scaleForExport').mockImplementation(async (_, maxPixels) => {
+      const bytes = Buffer.concat([makePicture()], Math.floor(lengthAt(maxPixels) * 3 / 4))
+      return { dataUri: `data:image/jpeg;base64,${bytes.toString('base64')}`, width: 2000, height: Math.floor(maxPixels / 2000) }
+    })
+
+    beforeEach(() => addPhotos(...Array(10).fill({})))
+    afterEach(() => services.photos.scaleForExport.mockRestore())
+
+    test('are all in the PDF', async () => {
+      scaleTo(maxPixels => 0.95 * maxPixels)
+      expect((await exportAndRead()).pages.flatMap(page => page.images)).toHaveLength(10)
+    })
+
+    if (!device.isIos) {
+      test('fail the export where Android would print an empty page', async () => {
+        scaleTo(() => 1_600_000)
+        await expectFailure(startExport(), 'Not exported: these photos are too large for the phone to lay out')
+      })
+    }
+  })
+
   test('a render that takes too long is given up, and what it writes is removed', async () => {
     const message = 'Not exported: the phone took too long to lay out the pages'
     if (!device.isIos) {
@@ -281,14 +304,18 @@ describe('when things go wrong', () => {
   })
 })
 
-test('pdf-lib is loaded by the first export, and not by launch', async () => {
+test('pdf-lib and the renderer are loaded by the first export, and not by launch', async () => {
   const loadPdfLib = jest.fn(() => jest.requireActual('@cantoo/pdf-lib'))
+  const loadRenderer = jest.fn(() => ({}))
   jest.resetModules()
   jest.doMock('@cantoo/pdf-lib', loadPdfLib)
+  jest.doMock('react-native-html-to-pdf', loadRenderer)
   jest.doMock('./fakes/device', () => ({ device }))
   const { printer } = require('@platform/printer')
   require('@core/export')
   expect(loadPdfLib).not.toHaveBeenCalled()
+  expect(loadRenderer).not.toHaveBeenCalled()
   await printer.open('Biology')
   expect(loadPdfLib).toHaveBeenCalled()
+  expect(loadRenderer).toHaveBeenCalled()
 })

@@ -5,7 +5,9 @@ const MAX_PIXELS = 2_000_000
 
 // The photos of one export share this much base64, which makes 60 MB of PDF.
 const TOTAL_LENGTH = 80_000_000
-const MAX_LENGTH = 2_000_000
+
+// Ten of these and a batch's text fit the 15 MB of HTML that Android takes at once.
+const MAX_LENGTH = 1_100_000
 
 // Bytes do not fall quite as fast as pixels.
 const SHRINK_MARGIN = 0.8

@@ -1,3 +1,4 @@
+/* global TextEncoder */
 import { TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs'
 import { Platform } from 'react-native'
 import { generatePDF } from 'react-native-html-to-pdf'
@@ -17,6 +18,9 @@ const PATIENCE_SECONDS = 60
 
 // Android answers a moment before it is ready for the next call.
 const REST_MS = Platform.select({ android: 50, ios: 0 })
+
+// Android's WebView prints an empty page, with no error, for HTML that passes 20 MiB as base64.
+const MAX_HTML_BYTES = Platform.select({ android: 15_000_000, ios: Infinity })
 
 const tooSlow = () => new Error('the phone took too long to lay out the pages')
 
@@ -49,6 +53,7 @@ async function takeBytes (output, id) {
 }
 
 async function renderNow (html) {
+  if (new TextEncoder().encode(html).length > MAX_HTML_BYTES) throw new Error('these photos are too large for the phone to lay out')
   const id = newId()
   const call = generatePDF({ ...OPTIONS, html, fileName: id })
   try {

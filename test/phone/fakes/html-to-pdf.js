@@ -20,8 +20,11 @@ const nativeError = (code, message) => Object.assign(new Error(message), { code 
 
 const countPages = bytes => bytes.toString('latin1').match(/\/Type \/Page\b/g).length
 
+// Android's WebView takes the HTML as a base64 address, in lines of 76. It drops one over 20 MiB, and loads an empty page.
+const isDropped = html => !device.isIos && Buffer.byteLength(html) * 4 / 3 * 77 / 76 > 20 * 2 ** 20
+
 async function print ({ html, width = LETTER.width, height = LETTER.height, padding = 10 }, file) {
-  const printed = await printHtml(html, { width, height, margin: device.isIos ? padding : 0 })
+  const printed = await printHtml(isDropped(html) ? '' : html, { width, height, margin: device.isIos ? padding : 0 })
   const bytes = Buffer.from(device.isIos ? await stripLinks(printed) : printed)
   if (device.isDiskFull && !device.isIos) throw nativeError('PDF_WRITE_FAILED', 'Please retry, Error occurred generating the pdf')
   // iOS ignores the result of its write.
