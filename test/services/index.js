@@ -4,6 +4,7 @@ const { randomUUID } = require('crypto')
 const { createDocuments } = require('./documents')
 const { createFiles } = require('./files')
 const { createPhotos } = require('./photos')
+const { createRecorder } = require('./recorder')
 const { createSqlite } = require('./sqlite')
 
 function createLifecycle () {
@@ -26,7 +27,7 @@ const createServices = directory => ({
   files: createFiles(directory),
   documents: createDocuments(directory, createFiles(directory)),
   photos: createPhotos(createFiles(directory)),
-  recorder: { clear: () => createFiles(directory).remove('recordings') },
+  recorder: createRecorder(createFiles(directory)),
   clock: { now: Date.now },
   ids: { newId: () => randomUUID() },
   lifecycle: createLifecycle(),

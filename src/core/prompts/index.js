@@ -1,4 +1,4 @@
 export { promptActions } from './actions'
 export { withProgress } from './progress'
 export { getProgress, getQuestion, promptsReducer } from './reducer'
-export { choose, confirm, inform, promptSagas } from './sagas'
+export { announce, choose, confirm, inform, promptSagas } from './sagas'

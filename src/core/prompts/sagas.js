@@ -1,4 +1,4 @@
-import { call, putResolve, take } from 'redux-saga/effects'
+import { call, put, putResolve, take } from 'redux-saga/effects'
 
 import { onLatest } from '@core/utils'
 
@@ -14,7 +14,12 @@ export const confirm = ({ verb, ...question }) => call(function * () {
   return (yield choose({ ...question, choices })) === 'confirm'
 })
 
-export const inform = question => choose({ ...question, choices: [{ key: 'close', label: 'Close' }] })
+const closable = news => ({ ...news, choices: [{ key: 'close', label: 'Close' }] })
+
+export const inform = news => choose(closable(news))
+
+// Like inform, for an owner who may not be looking: nothing waits for the dialog to close.
+export const announce = (title, message) => put(promptActions.ask(closable({ title, message })))
 
 function * awaitAnswer () {
   return (yield take(promptActions.answered)).payload ?? null

@@ -1,27 +1,22 @@
 // From before the microphone opens until the audio is an item or is given up, a note of the recording stays in the
 // database. A launch that finds the note knows that the app was killed in between.
-import { call, put } from 'redux-saga/effects'
+import { call } from 'redux-saga/effects'
 
 import { addFileItem, keepTrying } from '@core/capture'
 import { findFolder } from '@core/db/folders'
 import { readItemNumbers } from '@core/db/item-reads'
 import { readPreferences, writePreferences } from '@core/db/preferences'
-import { promptActions, withProgress } from '@core/prompts'
+import { announce, withProgress } from '@core/prompts'
 import { limits } from '@core/rules/limits'
-import { errorCodes, newId, read, service } from '@core/utils'
+import { errorCodes, newId, quietly, read, service } from '@core/utils'
 
 export const noteRecording = note => service('db', 'write', writePreferences, { unsavedRecording: JSON.stringify(note) })
 
-// A dialog, since the owner may not be looking. Nothing waits for it to close.
-export const announce = (title, message) => put(promptActions.ask({ title, message, choices: [{ key: 'close', label: 'Close' }] }))
-
-export function * forgetRecording () {
+// A note that stays is no reason to fail: the next launch finishes the work.
+export const forgetRecording = () => quietly(call(function * () {
   yield service('recorder', 'clear')
-  // A note that stays is no reason to fail: at worst it costs a message at the next launch.
-  try {
-    yield service('db', 'free', writePreferences, { unsavedRecording: '' })
-  } catch {}
-}
+  yield service('db', 'free', writePreferences, { unsavedRecording: '' })
+}))
 
 // Like keepTrying, but Discard gives null.
 export function * unlessDiscarded (saga, ...args) {
@@ -61,5 +56,5 @@ export function * recoverRecording () {
   const wasSaved = id && (yield read(readItemNumbers, [id])).size
   const news = !wasSaved && (yield withProgress({ title: 'Recovering recording', canCancel: false }, () => unlessDiscarded(rescue, place)))
   if (news) yield announce(...news)
-  yield call(forgetRecording)
+  yield forgetRecording()
 }

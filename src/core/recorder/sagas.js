@@ -3,12 +3,12 @@ import { actionChannel, call, put, race, select, take } from 'redux-saga/effects
 
 import { explainDenial } from '@core/capture'
 import { notify } from '@core/notices'
-import { choose } from '@core/prompts'
+import { announce, choose } from '@core/prompts'
 import { limits } from '@core/rules/limits'
 import { onFirst, service } from '@core/utils'
 
 import { recorderActions } from './actions'
-import { addRecording, announce, collectAudio, forgetRecording, noteRecording, recoverRecording, unlessDiscarded } from './keeping'
+import { addRecording, collectAudio, forgetRecording, noteRecording, recoverRecording, unlessDiscarded } from './keeping'
 import { getRecorderPhase } from './reducer'
 
 const CAUSES = {
@@ -81,11 +81,11 @@ function * record (place) {
     try {
       ending = yield call(listen, stops)
     } catch (error) {
-      yield call(forgetRecording)
+      yield forgetRecording()
       throw error
     }
     const id = ending.isDiscarded ? null : yield call(unlessDiscarded, save, place, ending)
-    yield call(forgetRecording)
+    yield forgetRecording()
     return { id, isLeaving: Boolean(ending.isLeaving) }
   } finally {
     stops.close()

@@ -34,7 +34,7 @@ const readLibrary = async app => JSON.parse(JSON.stringify({
   tags: await app.sql('SELECT name FROM tag ORDER BY name'),
   events: await app.sql('SELECT kind, at FROM activityEvent ORDER BY at, kind'),
   searches: await app.sql('SELECT query FROM recentSearch'),
-  preferences: await app.sql('SELECT key, value FROM preference ORDER BY key')
+  preferences: await app.sql("SELECT key, value FROM preference WHERE key <> 'unsavedRecording' ORDER BY key")
 }))
 
 // Runs the operation on a copy of the sample under `sabotage`, which gives the function that ends it.

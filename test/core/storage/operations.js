@@ -7,6 +7,7 @@ import { folderActions } from '@core/folders'
 import { itemActions } from '@core/items'
 import { getNotice, noticeActions } from '@core/notices'
 import { preferenceActions } from '@core/preferences'
+import { recorderActions } from '@core/recorder'
 import { searchActions } from '@core/search'
 import { startupActions } from '@core/startup'
 import { storageActions } from '@core/storage'
@@ -44,6 +45,12 @@ export const OPERATIONS = {
   'adding a photo': (app, { folderId }) => () => {
     app.services.photos.chosen = [Buffer.from('another photo')]
     return app.run(captureActions.addPhotos({ source: 'library', folderId }))
+  },
+
+  'saving a recording': (app, { folderId }) => async () => {
+    const recording = app.run(recorderActions.record({ folderId, tags: ['exam'] }))
+    app.dispatch(recorderActions.stop())
+    if (!(await recording).id) throw new Error('Discarded')
   },
 
   async 'importing a PDF' (app, { folderId }) {

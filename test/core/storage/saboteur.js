@@ -49,7 +49,8 @@ export function createSaboteur () {
     typeof method === 'function' && name !== 'absolutePath' ? watch(() => name, method, fault => fault.file()) : method)
 
   return {
-    extend: ({ files, sqlite }) => ({
+    extend: ({ files, recorder, sqlite }) => ({
+      recorder: watchFiles(recorder),
       files: watchFiles({ ...files, openWriter: async path => watchFiles(await files.openWriter(path)) }),
       sqlite: watchFiles({
         ...sqlite,
