@@ -223,6 +223,20 @@ describe('playing', () => {
     expect([app.select(getPlayback).isPlaying, sound.output()]).toEqual([false, null])
   })
 
+  test.each([
+    ['a pause', () => app.run(playbackActions.pause())],
+    ['the end', () => sound.pass(10_000)]
+  ])('the earpiece is given back to other apps at %s, and taken again by Play', async (_, halt) => {
+    await app.run(playbackActions.chooseRoute('earpiece'))
+    await app.run(playbackActions.play())
+    await app.until(state => getPlayback(state).isPlaying)
+    await halt()
+    await app.until(state => !getPlayback(state).isPlaying && !getPosition(state))
+    expect(sound.mode.shouldRouteThroughEarpiece).toBe(false)
+    await app.run(playbackActions.play())
+    expect(sound.output()).toBe('earpiece')
+  })
+
   test('the Earpiece moves the sound to the receiver, is remembered, and is given back on leaving', async () => {
     await app.run(playbackActions.play())
     expect(sound.output()).toBe('speaker')

@@ -4,6 +4,13 @@ import { restAudioMode, setAudioMode } from './audio-mode'
 
 let opened = null
 
+// On Android the route is the whole phone's, so other apps would play through the earpiece too.
+async function giveRouteBack (holder) {
+  if (!holder.isRouted) return
+  holder.isRouted = false
+  await restAudioMode()
+}
+
 export const player = {
   open (uri, report) {
     const native = createAudioPlayer({ uri }, { updateInterval: 200 })
@@ -20,7 +27,11 @@ export const player = {
 
   play () { opened?.native.play() },
 
-  pause () { opened?.native.pause() },
+  async pause () {
+    if (!opened) return
+    opened.native.pause()
+    await giveRouteBack(opened)
+  },
 
   // Without the two zeros, iOS may land anywhere near.
   seek: positionMs => opened?.native.seekTo(positionMs / 1000, 0, 0),
@@ -35,12 +46,12 @@ export const player = {
 
   async close () {
     if (!opened) return
-    const { native, subscription, isRouted } = opened
+    const closing = opened
     opened = null
-    subscription.remove()
-    native.pause()
-    native.remove()
-    native.release()
-    if (isRouted) await restAudioMode()
+    closing.subscription.remove()
+    closing.native.pause()
+    closing.native.remove()
+    closing.native.release()
+    await giveRouteBack(closing)
   }
 }

@@ -1,10 +1,12 @@
+// The screen stays on until every tag is given up.
 const { device } = require('./device')
 
-const display = { isKeptAwake: false }
-device.onReset(() => { display.isKeptAwake = false })
+const DEFAULT_TAG = 'ExpoKeepAwakeDefaultTag'
+const tags = new Set()
+device.onReset(() => tags.clear())
 
 module.exports = {
-  display,
-  async activateKeepAwakeAsync () { display.isKeptAwake = true },
-  async deactivateKeepAwake () { display.isKeptAwake = false }
+  display: { get isKeptAwake () { return tags.size > 0 } },
+  async activateKeepAwakeAsync (tag = DEFAULT_TAG) { tags.add(tag) },
+  async deactivateKeepAwake (tag = DEFAULT_TAG) { tags.delete(tag) }
 }
