@@ -5,7 +5,7 @@ import { files } from './files'
 import { newId } from './ids'
 import { lifecycle } from './lifecycle'
 import { links } from './links'
-import { ModalLayer } from './modal-layer'
+import { ModalHost, ModalLayer } from './modal-layer'
 import { PdfView } from './pdf-view'
 import { permissions } from './permissions'
 import { photos } from './photos'
@@ -35,6 +35,7 @@ export const services = {
 // The few components that differ by platform. Screens get them from useWidgets.
 export const widgets = {
   entryInput,
+  ModalHost,
   ModalLayer,
   PdfView,
   SheetInput,

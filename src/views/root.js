@@ -16,20 +16,23 @@ import { colors } from '@styles'
 import { fontFiles } from '@styles/fonts'
 import { paperTheme } from '@styles/themes'
 
-import { WidgetsContext } from './hooks'
+import { useWidgets, WidgetsContext } from './hooks'
 import { Routes } from './routes'
 
 function App () {
+  const { ModalHost } = useWidgets()
   const { isOpen, failure } = useSelector(getStartup)
   const [hasFonts, fontError] = useFonts(fontFiles)
   if (!hasFonts && !fontError) return null
   return (
     <CrashBoundary>
-      <PdfTrial />
-      {isOpen && <Routes />}
-      {failure && <RecoveryScreen failure={failure} />}
-      <Snackbar />
-      <Prompt />
+      <ModalHost>
+        <PdfTrial />
+        {isOpen && <Routes />}
+        {failure && <RecoveryScreen failure={failure} />}
+        <Snackbar />
+        <Prompt />
+      </ModalHost>
     </CrashBoundary>
   )
 }

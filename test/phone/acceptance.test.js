@@ -90,7 +90,7 @@ test('7: record and play back', async () => {
   sound.pass(10_000)
   await tap('Stop')
   expect(await screen.findByTestId('duration')).toHaveTextContent('0:10')
-  fireEvent(await field('Position'), 'slidingComplete', 5)
+  fireEvent(screen.getByTestId('slider'), 'slidingComplete', 5)
   await tap('Play')
   await find('button', 'Pause')
   await act(async () => sound.pass(1000))

@@ -1,20 +1,26 @@
 // How phones report keys in a checklist. Enter and pastes arrive as changed text; only Backspace needs a key event.
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 // A key event and the change of text that it made arrive within this time, in either order.
 const SAME_KEY_MS = 40
 // The input refuses new text from JavaScript while it has changes of its own on the way.
 const IN_FLIGHT_MS = 250
 
+const shownCursors = new WeakSet()
+
 function useProps ({ cursor, onText, onCommand }) {
   const input = useRef({ isAtStart: false, changedAt: 0, text: '', takenLines: '', joinTimer: null }).current
+  // Android runs focus() before it attaches a new input, and then shows no keyboard. autoFocus waits for that.
+  const [autoFocus] = useState(() => !shownCursors.has(cursor))
 
   useEffect(() => {
+    shownCursors.add(cursor)
     if (cursor.caret !== undefined) input.isAtStart = cursor.caret === 0
   }, [cursor, input])
   useEffect(() => () => clearTimeout(input.joinTimer), [input])
 
   return {
+    autoFocus,
     submitBehavior: 'newline',
     scrollEnabled: false,
 

@@ -2,6 +2,8 @@
 import { useLayoutEffect } from 'react'
 import { Modal } from 'react-native'
 
+export { Fragment as ModalHost } from 'react'
+
 // Lifting the finger after a long press clicks whatever has opened under it.
 function ignoreEarlierTouch () {
   const listening = new AbortController()
