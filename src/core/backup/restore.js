@@ -11,7 +11,7 @@ import { loadPreferences } from '@core/preferences'
 import { confirm } from '@core/prompts'
 import { formatFullMoment } from '@core/rules/dates'
 import { formatSize, plural } from '@core/rules/wording'
-import { newId, read, service, write } from '@core/utils'
+import { newId, quietly, read, service, write } from '@core/utils'
 
 import { inspectBackup, verifyMedia } from './inspect'
 import { longWork } from './long-work'
@@ -48,11 +48,9 @@ async function copyIn ({ files, documents, picked, path }, { report, cancelled }
 // The restore has committed, so nothing here may report it as failed. The next launch makes up for a failure.
 function * finishUp (loosePaths) {
   yield call(removeLooseFiles, loosePaths)
-  try {
-    yield call(loadPreferences)
-    // The log has grown to the size of all that was restored.
-    yield read(emptyLog)
-  } catch {}
+  yield quietly(call(loadPreferences))
+  // The log has grown to the size of all that was restored.
+  yield quietly(read(emptyLog))
 }
 
 function * applyBackup (backup, { fileItems }, { report }) {

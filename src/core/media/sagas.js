@@ -1,7 +1,7 @@
 import { call } from 'redux-saga/effects'
 
 import { findLoose, unmarkLoose } from '@core/db/loose-files'
-import { onEvery, read, service } from '@core/utils'
+import { onEvery, quietly, read, service } from '@core/utils'
 
 import { mediaActions } from './actions'
 
@@ -13,19 +13,17 @@ function * clearFile ({ path, origin }) {
   else yield service('files', 'remove', path)
 }
 
+function * clearFiles (paths) {
+  const cleared = []
+  for (const file of yield read(findLoose, paths)) {
+    if (yield quietly(call(clearFile, file))) cleared.push(file.path)
+  }
+  yield service('db', 'free', unmarkLoose, cleared)
+}
+
 // Spares a file that an item has claimed again. One that cannot be cleared now stays marked for the next launch.
 export function * removeLooseFiles (paths) {
-  if (!paths.length) return
-  try {
-    const cleared = []
-    for (const file of yield read(findLoose, paths)) {
-      try {
-        yield call(clearFile, file)
-        cleared.push(file.path)
-      } catch {}
-    }
-    yield service('db', 'free', unmarkLoose, cleared)
-  } catch {}
+  if (paths.length) yield quietly(call(clearFiles, paths))
 }
 
 function * locateFile (path) {

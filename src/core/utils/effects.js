@@ -8,10 +8,14 @@ export const service = (name, method, ...args) => call(function * () {
 })
 
 // For tidying that a later launch repeats. Its failure must not make work that has committed look failed.
+// Gives whether it worked.
 export const quietly = effect => call(function * () {
   try {
     yield effect
-  } catch {}
+    return true
+  } catch {
+    return false
+  }
 })
 
 export const newId = () => service('ids', 'newId')
