@@ -15,7 +15,7 @@ module.exports = defineConfig({
   timeout: 90000,
   expect: { timeout: 15000 },
   reporter: 'list',
-  webServer: { command: 'node scripts/build-web.js && node scripts/serve.js', port, env: { PORT: `${port}` }, timeout: 600000 },
+  webServer: { command: 'node scripts/serve.js', port, env: { PORT: `${port}` }, timeout: 600000 },
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     viewport: { width: 390, height: 844 },

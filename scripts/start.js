@@ -1,3 +1,2 @@
 require('./install')
-require('./build-web')
 require('./serve')
