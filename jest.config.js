@@ -27,4 +27,4 @@ const phone = platform => ({
 })
 
 // Jest would leave one core idle, which is half of a small machine.
-module.exports = { maxWorkers: '100%', testTimeout: 120000, projects: [core, phone('ios'), phone('android')] }
+module.exports = { maxWorkers: '100%', testTimeout: 120000, globalSetup: './test/temp-folder.js', projects: [core, phone('ios'), phone('android')] }
