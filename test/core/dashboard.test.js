@@ -1,9 +1,17 @@
 /* eslint-env jest */
-import { addFileItem } from '@core/capture'
 import { dashboardActions, getDashboard } from '@core/dashboard'
 import { itemActions } from '@core/items'
 
-import { createClock, runSaga, startApp, writeFile } from './support'
+import { addFile, addSample } from './storage/sample'
+import { createClock, startApp } from './support'
+
+test('storage used is the sum of the files of every type', async () => {
+  const app = await startApp()
+  const { folderId } = await addSample(app)
+  await addFile(app, 'jpg', '12345', { folderId, type: 'photo' })
+  await app.run(dashboardActions.load())
+  expect(app.select(getDashboard).fileBytes).toBe(['photo bytes', 'voice bytes', 'pdf bytes', '12345'].join('').length)
+})
 
 test('the cards, breakdown, chart and top tags count what is stored', async () => {
   const clock = createClock(new Date(2027, 0, 1, 12))
@@ -16,7 +24,7 @@ test('the cards, breakdown, chart and top tags count what is stored', async () =
   clock.time = +new Date(2027, 0, 31, 23, 59, 59)
   await app.editItem(old, { body: 'edited' })
   await app.addItem({ folderId, type: 'link', url: 'example.org', tags: ['lab'], pinned: true })
-  await runSaga(app, addFileItem, await writeFile(app.services.files, 'scratch/a.jpg', '12345'), { folderId, type: 'photo' })
+  await addFile(app, 'jpg', '12345', { folderId, type: 'photo' })
   await app.run(itemActions.remove(gone))
 
   await app.run(dashboardActions.load())

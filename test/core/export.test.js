@@ -63,6 +63,19 @@ test('words that were typed but not yet saved are exported', async () => {
   expect(printed()[0]).toContain('Just typed')
 })
 
+test('each item is printed with its dates, and a link with its note', async () => {
+  const [createdAt, updatedAt] = [+new Date(2026, 2, 14, 10, 42), +new Date(2027, 0, 2, 9, 5)]
+  const { exportFolder, printed } = await startWith([
+    { title: 'Edited', createdAt, updatedAt },
+    { type: 'link', url: 'example.org/a?b=1&c=2', body: 'To read', createdAt, updatedAt: createdAt }
+  ])
+  await exportFolder()
+  expect(printed()[0].split('<body')[1].match(/(?<=>)[^<\n]+/g).slice(3)).toEqual([
+    'Note', ' · Created 14 Mar 2026 10:42 · Updated 2 Jan 2027 09:05', 'Edited',
+    'Link', ' · Created 14 Mar 2026 10:42', 'example.org', 'https://example.org/a?b=1&amp;c=2', 'To read'
+  ])
+})
+
 test('photos that compress badly are scaled down until all fit in memory', async () => {
   const { exportFolder, printed } = await startWith(Array(100).fill(PHOTO), (_, maxPixels) => {
     const side = Math.floor(Math.sqrt(maxPixels))

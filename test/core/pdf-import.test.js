@@ -42,6 +42,15 @@ test('a file of exactly 200 MB reaches the viewer, and Cancel leaves nothing', a
   expect([await left(), app.select(getPdfOnTrial)]).toEqual([[], null])
 })
 
+test('a file on which the viewer hangs is refused after a minute', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] })
+  const { app, outcome, left } = await startImport()
+  await app.until(getPdfOnTrial)
+  await jest.advanceTimersByTimeAsync(60000)
+  jest.useRealTimers()
+  expect([(await outcome).error.message, await left()]).toEqual(["This PDF can't be opened", []])
+})
+
 test('a larger one is refused even when its provider hides the size', async () => {
   const { outcome, left } = await startImport({ size: 200_000_001, told: { size: null } })
   expect((await outcome).error.message).toMatch(/200 MB/)

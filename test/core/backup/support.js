@@ -9,7 +9,7 @@ import { startApp, tempDirectory } from '../support'
 export const FIXTURE = path.join(__dirname, '../../fixtures/backup-format-1.zip')
 
 // Each reading is a second later than the last, on every app that shares it.
-export function tickingClock () {
+function tickingClock () {
   let time = Date.UTC(2026, 2, 14)
   return { now: () => (time += 1000) }
 }

@@ -1,10 +1,11 @@
 /* eslint-env jest */
-import { addFileItem } from '@core/capture'
 import { folderActions, folderList } from '@core/folders'
 import { getPreferences, preferenceActions } from '@core/preferences'
+import { swatches } from '@core/rules/folders'
 import { getSearch, searchActions } from '@core/search'
 
-import { createClock, runSaga, startApp, writeFile } from '../support'
+import { addFile } from '../storage/sample'
+import { createClock, startApp } from '../support'
 
 let app, clock
 
@@ -31,6 +32,25 @@ test('folders sort naturally by name, and newest first by date', async () => {
   expect(await names('updated')).toEqual(['Week 2', 'zoo', 'zoo', 'Éco', 'week 10'])
 })
 
+test('there is no limit on folders, and each is listed once with its own colour', async () => {
+  const colourOf = index => swatches[index % swatches.length].color
+  for (let index = 0; index < 100; index++) await app.addFolder(`${index}`, colourOf(index))
+  await names('name')
+  while (app.select(folderList.getPages).hasMore) await app.run(folderList.loadMore())
+  expect(app.select(folderList.getPages).rows.toJS())
+    .toMatchObject(Array.from({ length: 100 }, (_, index) => ({ name: `${index}`, color: colourOf(index) })))
+})
+
+test('a blank or overlong name is not stored, and renaming keeps the date of creation', async () => {
+  const id = await app.addFolder('Art')
+  const rename = name => app.run(folderActions.save({ id, name, color: '#2F5FD8' }))
+  clock.time = 2000
+  await expect(rename(' ')).rejects.toThrow('Give the folder a name.')
+  await expect(rename('x'.repeat(61))).rejects.toThrow('60 characters')
+  await rename('Music')
+  expect(await app.sql('SELECT name, color, createdAt, updatedAt FROM folder')).toEqual([{ name: 'Music', color: '#2F5FD8', createdAt: 1000, updatedAt: 2000 }])
+})
+
 test('the sort is remembered', async () => {
   await app.run(preferenceActions.change({ sort: 'name' }))
   expect((await app.restart()).select(getPreferences).sort).toBe('name')
@@ -46,7 +66,7 @@ test('deleting a folder asks with its count, removes all that it holds, and writ
   const folderId = await app.addFolder('Biology')
   await app.addItem({ folderId: await app.addFolder('Art'), title: 'stays', tags: ['shared'] })
   await app.addItem({ folderId, type: 'checklist', tags: ['shared', 'own'], checklist: [{ id: 'a', text: 'pen', done: false, depth: 0 }] })
-  await runSaga(app, addFileItem, await writeFile(app.services.files, 'scratch/a.jpg', 'bytes'), { folderId, type: 'photo' })
+  await addFile(app, 'jpg', 'bytes', { folderId, type: 'photo' })
 
   const declined = app.run(folderActions.remove(folderId))
   expect((await app.answer('cancel')).message).toBe('It holds 2 items. This cannot be undone.')

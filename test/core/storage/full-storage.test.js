@@ -4,7 +4,7 @@ import { spawnSync } from 'child_process'
 import { draftActions, getDraft } from '@core/drafts'
 import { folderActions } from '@core/folders'
 import { itemActions } from '@core/items'
-import { noticeActions } from '@core/notices'
+import { getNotice, noticeActions } from '@core/notices'
 import { searchActions } from '@core/search'
 import { storageActions } from '@core/storage'
 
@@ -55,6 +55,19 @@ test('deleting works again and again in a database that cannot grow', async () =
   await app.run(folderActions.remove(ids.folderId))
   await app.run(storageActions.cleanUp())
   expect(await titlesIn(app)).toEqual([])
+  await assertSound(app)
+})
+
+test('a folder too large for the reserve is not deleted, and the notice says what to do', async () => {
+  const { app, ids } = await startWithSample()
+  for (const stem of 'abcdefgh') await app.addItem({ folderId: ids.folderId, body: longText(stem, 15000) })
+  await fillDatabase(app)
+  const titles = await titlesIn(app)
+  await Promise.all([app.dispatch(folderActions.remove(ids.folderId)), app.answer('confirm')])
+  expect(app.select(getNotice).message).toBe('Storage is too full to delete this folder at once. Delete some of its items first.')
+  expect(await titlesIn(app)).toEqual(titles)
+  await app.run(itemActions.remove(ids.note))
+  await app.sql('PRAGMA max_page_count = 1000000')
   await assertSound(app)
 })
 
