@@ -1,5 +1,6 @@
 export { useDraftChange, useDraftField, useDraftProblem } from './use-draft'
 export { useFileUri } from './use-file-uri'
+export { useHasLasted } from './use-has-lasted'
 export { useMenu } from './use-menu'
 export { useOpen } from './use-open'
 export { useRefresh } from './use-refresh'

@@ -14,6 +14,7 @@ import { ENTRY_COMMANDS, useControls } from './controls'
 import { DragHandle } from './drag-handle'
 import { EntryField } from './entry-field'
 import { INDENT, LINE_ROW, TEXT_PADDING } from './row-heights'
+import { TickBox } from './tick-box'
 
 const READER_ACTIONS = Object.entries(ENTRY_COMMANDS).map(([name, { label }]) => ({ name, label }))
 
@@ -34,17 +35,17 @@ export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, lifte
       style={[styles.row, depth && styles.nested, cursor && styles.edited, isFound && styles.found, isLifted && styles.lifted, isCarried && styles.carried]}
       {...entryInput.rowProps(command => run(command, entryId))}
     >
-      <IconButton
+      <Tappable
         role='checkbox'
         aria-checked={done}
         label={depth ? `${name}, sub-entry` : name}
-        icon={done ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        color={done ? colors.accent : colors.secondary}
         style={styles.box}
         onPress={() => run('toggle', entryId)}
         {...readerProps}
         {...entryInput.keepsFocus}
-      />
+      >
+        <TickBox isTicked={done} />
+      </Tappable>
       {cursor
         ? <EntryField entryId={entryId} text={text} cursor={cursor} style={[styles.words, styles.field, done && styles.done]} />
         : (
@@ -67,7 +68,7 @@ const styles = StyleSheet.create({
   found: { backgroundColor: colors.accentWash },
   lifted: { backgroundColor: colors.rule },
   carried: { opacity: 0.35 },
-  box: { minHeight: LINE_ROW },
+  box: { minHeight: LINE_ROW, alignItems: 'center' },
   words: { flex: 1, paddingVertical: TEXT_PADDING },
   field: { lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
   done: { color: colors.secondary, textDecorationLine: 'line-through' }
