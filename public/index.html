@@ -14,6 +14,9 @@
       :focus-visible { outline: 2px solid #323232; outline-offset: -2px; }
       input:focus-visible, textarea:focus-visible, [tabindex="-1"]:focus-visible { outline: none; }
       textarea[data-grows] { field-sizing: content; }
+      /* As flex items, all rows are laid out again when one changes. As layers, each part of each is painted and hit-tested apart. */
+      [data-plain-rows], [data-plain-rows] > * { display: block; }
+      [data-plain-rows] > * > * * { position: static; z-index: auto; }
     </style>
   </head>
   <body>

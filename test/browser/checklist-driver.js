@@ -43,7 +43,7 @@ function driveChecklist (app) {
     },
 
     async reload (title = 'Kit') {
-      await expect(app.text('Saved')).toBeVisible()
+      await app.saved()
       await app.open()
       await app.openFolder('Biology')
       await app.row(title).tap()

@@ -142,7 +142,7 @@ test('the keyboard alone is enough', async ({ app, list, keys }) => {
 test('a tick redraws its own row and no other', async ({ app, list, keys }) => {
   await keys.type('a\nb\nc')
   await app.tap('Stop editing')
-  await expect(app.text('Saved')).toBeVisible()
+  await app.saved()
   // React gives an element new props each time that its component is drawn.
   const markRedrawn = () => list.scroller().evaluate(scroller => [...scroller.querySelectorAll('[data-testid=entry]')].map(row => {
     const props = row[Object.keys(row).find(key => key.startsWith('__reactProps'))]
@@ -153,7 +153,7 @@ test('a tick redraws its own row and no other', async ({ app, list, keys }) => {
   await markRedrawn()
   await list.box('b').tap()
   await expect(app.text('1/3 done')).toBeVisible()
-  await expect(app.text('Saved')).toBeVisible()
+  await app.saved()
   expect(await markRedrawn()).toEqual([false, true, false])
 })
 

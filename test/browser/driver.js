@@ -37,6 +37,9 @@ function createDriver (page) {
       await button.waitForElementState('hidden')
     },
 
+    // The word alone stays through a save that is over in a moment.
+    saved: () => expect(app.text('Saved')).toHaveAttribute('aria-busy', 'false'),
+
     settled: async locator => (await locator.elementHandle()).waitForElementState('stable'),
 
     // A sheet slides in, and a tap on the way would miss.

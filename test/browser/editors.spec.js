@@ -22,7 +22,7 @@ test.describe('in a folder', () => {
     await app.add('Note')
     await expect(app.field('Title')).toBeFocused()
     await app.page.keyboard.type('Cells\nfirst line\nsecond')
-    await expect(app.text('Saved')).toBeVisible()
+    await app.saved()
     await app.open()
     await app.openFolder('Biology')
     await app.row('Cells').tap()

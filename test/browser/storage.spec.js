@@ -149,7 +149,7 @@ test('over the browser’s quota a save fails whole, and launching, reading and 
     await app.tap('Keep editing')
     await setQuota()
     await app.tap('Retry')
-    await expect(app.text('Saved')).toBeVisible()
+    await app.saved()
     await app.open()
     await app.openFolder('Biology')
     await expect(app.row('Cells')).toContainText('nucleus')

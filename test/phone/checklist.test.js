@@ -1,7 +1,8 @@
 /* eslint-env jest */
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { add, back, expectRows, field, find, press, startInFolder, tap, type } from './driver'
+import { device } from './fakes/device'
 
 const rows = () => screen.getAllByRole('checkbox').map(({ props }) => `${props.accessibilityState.checked ? 'x ' : ''}${props.accessibilityLabel}`)
 const input = () => screen.getByLabelText('Entry')
@@ -71,4 +72,25 @@ test('a screen reader gets the ticks, the progress and the moves', async () => {
   const { name } = box.props.accessibilityActions.find(action => action.label === 'Move up')
   fireEvent(box, 'accessibilityAction', { nativeEvent: { actionName: name } })
   expect(rows()).toEqual(['x ink', 'pen'])
+})
+
+test('Back straight after a tick that cannot be saved asks first, and the swipe back is held until it is', async () => {
+  const isSwipeHeld = () => screen.UNSAFE_queryAllByProps({ preventNativeDismiss: true }).length > 0
+  await startList('pen')
+  await screen.findByText('Saved')
+  expect(isSwipeHeld()).toBe(false)
+
+  device.fillDisk()
+  const [box, backButton] = [await find('checkbox', 'pen'), await find('button', 'Back')]
+  fireEvent.press(box)
+  fireEvent.press(backButton)
+  await tap('Keep editing')
+  expect(screen.getByText('Not saved')).toBeOnTheScreen()
+  await waitFor(() => expect(isSwipeHeld()).toBe(true))
+
+  device.freeDisk()
+  await tap('Retry')
+  await waitFor(() => expect(isSwipeHeld()).toBe(false))
+  await back()
+  await expectRows([/1\/1 done/])
 })

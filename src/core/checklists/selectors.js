@@ -1,15 +1,15 @@
-import { createSelector, lruMemoize } from 'reselect'
+import { createSelector } from 'reselect'
 
 import { getDraftItem } from '@core/drafts'
 import { familyStart, indexOfEntry } from '@core/rules/checklist/outline'
 import { arrangeRows, isSunk } from '@core/rules/checklist/view'
 import { countProgress } from '@core/rules/entries'
+import { LAST_ONLY } from '@core/utils'
 
 import { Session } from './reducer'
 
 const NO_SESSION = Session()
 const NO_ENTRIES = []
-const LAST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize }
 
 export const getSession = (state, id) => state.get('checklists').get(id, NO_SESSION)
 export const getCursor = (state, id) => getSession(state, id).cursor

@@ -1,12 +1,10 @@
 import isEmpty from 'lodash/isEmpty'
-import { createSelector, lruMemoize } from 'reselect'
+import { createSelector } from 'reselect'
 
 import { findProblems, kinds } from '@core/kinds'
+import { LAST_ONLY } from '@core/utils'
 
 import { isUnsaved } from './draft'
-
-// Only the newest result is kept, so that old versions of a long text are let go.
-const LAST_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize }
 
 export const getDrafts = state => state.get('drafts')
 export const getDraft = (state, id) => getDrafts(state).get(id)

@@ -33,6 +33,8 @@ const listener = (read, onCommand) => event => {
   onCommand(command)
 }
 
+const stopPropagation = event => event.stopPropagation()
+
 export const entryInput = {
   // Props for the input of the entry being edited.
   useProps ({ onText, onCommand }) {
@@ -67,6 +69,9 @@ export const entryInput = {
 
   // For a control that must leave the focus, and so the keyboard, in the input.
   keepsFocus: { onMouseDown: event => event.preventDefault() },
+
+  // For a control in the list. The drag gesture measures the page at each press that reaches it.
+  neverDrags: { ref: control => control?.addEventListener('pointerdown', stopPropagation) },
 
   outOfTabOrder: { tabIndex: -1 }
 }

@@ -56,6 +56,7 @@ export const entryInput = {
   useHistoryKeys: () => {},
   rowProps: () => null,
   keepsFocus: null,
+  neverDrags: null,
   // On Android, a tabIndex of -1 would keep the input from taking the focus at all.
   outOfTabOrder: null
 }

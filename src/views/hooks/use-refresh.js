@@ -2,20 +2,15 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useCallback } from 'react'
 import { useStore } from 'react-redux'
 
-import { getRevision } from '@core/utils'
+import { getRevision, watch } from '@core/utils'
 
 // Dispatches `createAction()` when the screen comes into view, and whenever the library changes while it is there.
 // A covered screen neither reads nor draws.
 export function useRefresh (createAction, dependencies) {
   const store = useStore()
   useFocusEffect(useCallback(() => {
-    let seen = null
-    const refresh = () => {
-      if (seen === getRevision(store.getState())) return
-      seen = getRevision(store.getState())
-      store.dispatch(createAction())
-    }
+    const refresh = () => store.dispatch(createAction())
     refresh()
-    return store.subscribe(refresh)
+    return watch(store, getRevision, refresh)
   }, dependencies))
 }

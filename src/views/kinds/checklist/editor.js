@@ -9,6 +9,7 @@ import { useDraftProblem, useWidgets } from '@views/hooks'
 import { ControlsContext, createControls } from './controls'
 import { EntryList } from './entry-list'
 import { Progress } from './progress'
+import { RowStore } from './row-store'
 import { StandInInput } from './stand-in-input'
 import { Toolbar } from './toolbar'
 
@@ -25,7 +26,7 @@ export function ChecklistEditor ({ id, entryId, firstInput }) {
       <View style={styles.editor}>
         <StandInInput />
         <Progress />
-        <EntryList foundId={entryId} />
+        <RowStore id={id}><EntryList foundId={entryId} /></RowStore>
         <ListProblem id={id} />
         <Toolbar />
       </View>

@@ -23,6 +23,8 @@ const ROWS_PER_SCREEN = 5
 const FIRST_ROWS = 14
 const HANDLE_COLUMN = { right: 0, width: TARGET + GUTTER }
 const SPRING = { damping: 30, mass: 0.2, stiffness: 500, overshootClamping: true, energyThreshold: 1e-4 }
+// Style rules of the browser's page key on this.
+const PLAIN_ROWS = { plainRows: true }
 
 const keyOf = row => row
 
@@ -67,6 +69,7 @@ export function EntryList ({ foundId }) {
     <DraggableFlatList
       ref={list}
       testID='entry-list'
+      dataSet={PLAIN_ROWS}
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderItem}

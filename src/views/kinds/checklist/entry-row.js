@@ -1,11 +1,9 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { shallowEqual, useSelector } from 'react-redux'
 
 import { IconButton } from '@components/icon-button'
 import { Tappable } from '@components/tappable'
 import { Text } from '@components/text'
-import { getRowLookup } from '@core/checklists'
 import { isFilled } from '@core/rules/entries'
 import { colors, hairline, type } from '@styles'
 import { useWidgets } from '@views/hooks'
@@ -14,15 +12,16 @@ import { ENTRY_COMMANDS, useControls } from './controls'
 import { DragHandle } from './drag-handle'
 import { EntryField } from './entry-field'
 import { INDENT, LINE_ROW, TEXT_PADDING } from './row-heights'
+import { useRow } from './row-store'
 import { TickBox } from './tick-box'
 
 const READER_ACTIONS = Object.entries(ENTRY_COMMANDS).map(([name, { label }]) => ({ name, label }))
 
 // A row reads its own entry, so that a tick or a key redraws no other.
 export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, liftedId, isFound }) {
-  const { id, run } = useControls()
+  const { run } = useControls()
   const { entryInput } = useWidgets()
-  const row = useSelector(state => getRowLookup(state, id)(entryId), shallowEqual)
+  const row = useRow(entryId)
   if (!row) return null
 
   const { text, done, depth, hasSunk, parentId, cursor } = row
@@ -43,6 +42,7 @@ export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, lifte
         onPress={() => run('toggle', entryId)}
         {...readerProps}
         {...entryInput.keepsFocus}
+        {...entryInput.neverDrags}
       >
         <TickBox isTicked={done} />
       </Tappable>

@@ -12,11 +12,17 @@ import { failureMessage } from '@core/notices'
 import { colors, GUTTER } from '@styles'
 import { useHasLasted } from '@views/hooks'
 
-// No finger gets from a key or a box to the screen's edge in less.
-const FINGER_TRAVEL_MS = 100
+// In less time, no one reads a word, or moves a finger from a key to the screen's edge.
+const MOMENT_MS = 100
 const STATUS_WORDS = { new: 'New', saving: 'Saving…', unsaved: 'Not saved', saved: 'Saved' }
 
-export const SaveStatus = ({ id }) => <Text variant='meta'>{STATUS_WORDS[useSelector(state => getSaveStatus(state, id))]}</Text>
+// A save that is over in a moment does not make the word blink.
+export function SaveStatus ({ id }) {
+  const status = useSelector(state => getSaveStatus(state, id))
+  const isStored = useSelector(state => getDraft(state, id)?.isStored)
+  const isBrief = !useHasLasted(useSelector(state => getIsUnsaved(state, id)), MOMENT_MS) && status === 'saving'
+  return <Text variant='meta' aria-busy={status === 'saving'}>{STATUS_WORDS[isBrief ? (isStored ? 'saved' : 'new') : status]}</Text>
+}
 
 // Holds Back until the draft is stored, or the owner gives it up.
 export function LeaveGuard ({ id, navigation }) {
@@ -32,7 +38,7 @@ export function LeaveGuard ({ id, navigation }) {
   }, [dispatch, id, isUnsaved, navigation])
 
   // The swipe back of iOS must be held before it begins. That redraws every screen, and most saves are over sooner.
-  usePreventRemove(useHasLasted(isUnsaved, FINGER_TRAVEL_MS), noop)
+  usePreventRemove(useHasLasted(isUnsaved, MOMENT_MS), noop)
   return null
 }
 
