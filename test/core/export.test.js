@@ -136,6 +136,10 @@ describe('the file name', () => {
     ['\u202efdp.txt', 'fdp.txt']
   ])('of %s is %s and the local day', (name, expected) => expect(exportName(name, now)).toBe(`${expected} 2026-03-04`))
 
+  test('of 60 four-byte characters loses only the one that does not fit', () => {
+    expect(exportName('🧬'.repeat(60), now)).toBe(`${'🧬'.repeat(59)} 2026-03-04`)
+  })
+
   test('is always legal, visible and under 255 bytes', () => {
     fc.assert(fc.property(fc.string({ unit: 'binary', minLength: 1, maxLength: 60, size: 'max' }), name => {
       const fileName = `${exportName(name, now)}.pdf`

@@ -86,6 +86,11 @@ describe('recording', () => {
     expect(app.select(getQuestion)).toBeNull()
   })
 
+  test('of exactly 1 s is kept', async () => {
+    await record(1000)
+    await expectSaved(1000)
+  })
+
   test.each([0, 999])('of %i ms is discarded with a notice', async ms => {
     await record(ms)
     expect(app.select(getNotice).message).toMatch(/shorter than 1 second/)

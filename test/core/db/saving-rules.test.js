@@ -2,8 +2,9 @@
 import { checklistActions } from '@core/checklists'
 import { readItem } from '@core/db/item-reads'
 import { draftActions } from '@core/drafts'
-import { itemActions } from '@core/items'
+import { itemActions, itemList } from '@core/items'
 import { kinds } from '@core/kinds'
+import { searchActions } from '@core/search'
 
 import { addFile, addSample } from '../storage/sample'
 import { createClock, startApp } from '../support'
@@ -23,8 +24,9 @@ afterEach(() => jest.useRealTimers())
 
 const read = id => app.db.read(readItem, id)
 const changedNow = async () => (await app.sql(
-  `SELECT title AS name FROM item WHERE updatedAt = :now UNION ALL SELECT name FROM folder WHERE updatedAt = :now
-   UNION ALL SELECT kind FROM activityEvent WHERE at = :now`.replace(/:now/g, clock.time)
+  `SELECT title AS name FROM item WHERE updatedAt = ? UNION ALL SELECT name FROM folder WHERE updatedAt = ?
+   UNION ALL SELECT kind FROM activityEvent WHERE at = ?`,
+  Array(3).fill(clock.time)
 )).map(row => row.name)
 
 test('reading an item of any type changes nothing', async () => {
@@ -53,6 +55,24 @@ test('an item of any type takes tags, which is an edit', async () => {
     const { title, tags } = await read(ids[type])
     expect([tags, await changedNow()]).toEqual([['new'], [title, 'Biology', 'edited']])
   }
+})
+
+test('an edit lifts an item to the top of the unpinned ones, and a caption is found by search', async () => {
+  await app.editItem(ids.photo, { body: 'Onion skin' })
+  await app.run(itemActions.browse(ids.folderId))
+  expect(app.select(itemList.getPages).rows.map(row => row.title).toArray()).toEqual(['Cells', 'Leaf', 'Paper', 'Lecture', 'Kit', 'Atlas'])
+  expect(await app.run(searchActions.find('onion'))).toMatchObject([{ id: ids.photo }])
+})
+
+test('adding, moving and deleting an item each date the folders concerned', async () => {
+  const id = await app.addItem({ folderId: ids.folderId, title: 'New' })
+  expect(await changedNow()).toEqual(['New', 'Biology', 'created'])
+  clock.time += HOUR
+  await app.run(itemActions.move({ id, folder: { id: ids.otherFolderId, name: 'Week 2' } }))
+  expect(await changedNow()).toEqual(['New', 'Biology', 'Week 2', 'edited'])
+  clock.time += HOUR
+  await app.run(itemActions.remove(id))
+  expect(await changedNow()).toEqual(['Week 2', 'deleted'])
 })
 
 test('unpinning, in the list or in the editor, is no edit', async () => {
