@@ -1,3 +1,4 @@
+import { BackStep } from './back-step'
 import { clipboard } from './clipboard'
 import { documents } from './documents'
 import { entryInput } from './entry-input'
@@ -34,6 +35,7 @@ export const services = {
 
 // The few components that differ by platform. Screens get them from useWidgets.
 export const widgets = {
+  BackStep,
   entryInput,
   ModalHost,
   ModalLayer,

@@ -10,6 +10,7 @@ import { CrashBoundary } from '@components/crash-boundary'
 import { PdfTrial } from '@components/pdf-trial'
 import { Prompt } from '@components/prompt'
 import { Snackbar } from '@components/snackbar'
+import { TapShield } from '@components/tap-shield'
 import { getStartup } from '@core/startup'
 import { RecoveryScreen } from '@pages/recovery'
 import { colors } from '@styles'
@@ -45,7 +46,7 @@ export const Root = ({ store, widgets }) => (
           <KeyboardProvider>
             <PaperProvider theme={paperTheme}>
               <StatusBar barStyle='dark-content' />
-              <App />
+              <TapShield><App /></TapShield>
             </PaperProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
 import { CrashBoundary } from '@components/crash-boundary'
+import { shieldLastTap } from '@components/tap-shield'
 import { TabBar } from '@layouts/tab-bar'
 import { DashboardScreen } from '@pages/dashboard'
 import { FolderScreen } from '@pages/folder'
@@ -15,6 +16,8 @@ import { SettingsScreen } from '@pages/settings'
 import { StorageScreen } from '@pages/storage'
 import { navigationTheme } from '@styles/themes'
 
+import { useWidgets } from './hooks'
+
 const Stack = createNativeStackNavigator()
 const Tab = createBottomTabNavigator()
 
@@ -24,6 +27,16 @@ const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false }
 const withBoundary = ({ navigation, children }) => (
   <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
 )
+
+function StackedScreen ({ navigation, route, children }) {
+  const { BackStep } = useWidgets()
+  return (
+    <>
+      {route.name !== 'Tabs' && <BackStep onBack={() => navigation.goBack()} />}
+      {withBoundary({ navigation, children })}
+    </>
+  )
+}
 
 const Tabs = () => (
   <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={withBoundary} tabBar={props => <TabBar {...props} />}>
@@ -35,8 +48,8 @@ const Tabs = () => (
 )
 
 export const Routes = () => (
-  <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={withBoundary}>
+  <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} onStateChange={shieldLastTap}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={props => <StackedScreen {...props} />}>
       <Stack.Screen name='Tabs' component={Tabs} />
       <Stack.Screen name='Folder' component={FolderScreen} />
       <Stack.Screen name='Item' component={ItemScreen} />

@@ -30,15 +30,19 @@ function createDriver (page) {
       await expect(app.heading('Home')).toBeVisible()
     },
 
-    // Waits until the screen has gone, since an editor saves before it closes.
+    // Waits until the screen has gone, since an editor saves before it closes. A screen that is loading has no title yet.
     async back () {
-      const button = await app.button('Back').elementHandle()
+      const header = page.getByTestId('header').filter({ has: app.heading(/\S/) })
+      const button = await header.getByRole('button', { name: 'Back', exact: true }).elementHandle()
       await button.tap()
       await button.waitForElementState('hidden')
     },
 
     // The word alone stays through a save that is over in a moment.
     saved: () => expect(app.text('Saved')).toHaveAttribute('aria-busy', 'false'),
+
+    // Waits until a touch no longer counts as the second half of a double tap.
+    rested: () => page.getByTestId('tap-shield').first().waitFor({ state: 'detached' }),
 
     settled: async locator => (await locator.elementHandle()).waitForElementState('stable'),
 
@@ -114,6 +118,7 @@ function createDriver (page) {
       touchSession ??= await page.context().newCDPSession(page)
       const send = (type, touchPoints) => touchSession.send('Input.dispatchTouchEvent', { type, touchPoints })
       const at = share => fingers.map(([from, to], id) => ({ id, x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share }))
+      await app.rested()
       await send('touchStart', at(0))
       await page.waitForTimeout(holdMs)
       for (let step = 1; step <= MOVE_STEPS; step++) await send('touchMove', at(step / MOVE_STEPS))

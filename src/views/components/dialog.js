@@ -1,17 +1,16 @@
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { colors, GUTTER, RADIUS } from '@styles'
-import { useWidgets } from '@views/hooks'
 
+import { Overlay } from './overlay'
 import { Scrim } from './scrim'
 import { Text } from './text'
 
 const stayOpen = () => {}
 
 export function Dialog ({ title, buttons, onClose = stayOpen, children }) {
-  const { ModalLayer } = useWidgets()
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <View style={styles.centre}>
         <Scrim onPress={onClose} />
         <View style={styles.dialog}>
@@ -22,7 +21,7 @@ export function Dialog ({ title, buttons, onClose = stayOpen, children }) {
           </ScrollView>
         </View>
       </View>
-    </ModalLayer>
+    </Overlay>
   )
 }
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors, GUTTER, hairline, MAX_WIDTH, RADIUS } from '@styles'
-import { useWidgets } from '@views/hooks'
 
 import { IconButton } from './icon-button'
+import { Overlay } from './overlay'
 import { Scrim } from './scrim'
 import { Text } from './text'
 
@@ -21,9 +21,8 @@ export const SheetHeader = ({ title, onClose }) => (
 // Open while mounted. `onClose` is only a request, so that a sheet with typed text can ask first.
 // The child is one of the sheet library's scrolling views.
 export function SheetFrame ({ title, onClose, children }) {
-  const { ModalLayer } = useWidgets()
   return (
-    <ModalLayer label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose}>
       <Scrim onPress={onClose} />
       <BottomSheet
         accessible={false}
@@ -39,7 +38,7 @@ export function SheetFrame ({ title, onClose, children }) {
       >
         {children}
       </BottomSheet>
-    </ModalLayer>
+    </Overlay>
   )
 }
 

@@ -5,10 +5,11 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { DraftField } from '@components/draft-field'
 import { IconButton } from '@components/icon-button'
 import { MissingFile } from '@components/missing-file'
+import { Overlay } from '@components/overlay'
 import { Zoomable } from '@components/zoomable'
 import { captureActions } from '@core/capture'
 import { colors } from '@styles'
-import { useDraftField, useFileUri, useWidgets } from '@views/hooks'
+import { useDraftField, useFileUri } from '@views/hooks'
 
 // Android would otherwise decode the photo at the size of the frame, and it would blur when enlarged.
 const Preview = ({ uri, onError, ...button }) => (
@@ -18,7 +19,6 @@ const Preview = ({ uri, onError, ...button }) => (
 )
 
 function PhotoEditor ({ id, firstInput }) {
-  const { ModalLayer } = useWidgets()
   const uri = useFileUri(useDraftField(id, 'filePath'))
   const [isFullScreen, setIsFullScreen] = useState(false)
   const [isUnreadable, setIsUnreadable] = useState(false)
@@ -35,11 +35,11 @@ function PhotoEditor ({ id, firstInput }) {
       </View>
       <DraftField ref={firstInput} id={id} field='body' label='Caption' placeholder='Add a caption' grows style={styles.caption} />
       {isFullScreen && (
-        <ModalLayer label='Photo' onClose={leaveFullScreen}>
+        <Overlay label='Photo' onClose={leaveFullScreen}>
           <SafeAreaView style={styles.fullScreen}>
             <Preview uri={uri} icon='fullscreen-exit' label='Leave full screen' onPress={leaveFullScreen} />
           </SafeAreaView>
-        </ModalLayer>
+        </Overlay>
       )}
     </>
   )

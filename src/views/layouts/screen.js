@@ -8,7 +8,7 @@ import { colors, GUTTER, hairline, MAX_WIDTH } from '@styles'
 
 function Header ({ title, subtitle, stripe, onBack, actions }) {
   return (
-    <View style={[styles.header, stripe && { borderBottomColor: stripe, borderBottomWidth: 4 }]}>
+    <View testID='header' style={[styles.header, stripe && { borderBottomColor: stripe, borderBottomWidth: 4 }]}>
       {onBack && <IconButton icon='arrow-left' label='Back' onPress={() => onBack()} />}
       <View style={[styles.titles, !onBack && styles.inset]}>
         <Text role='heading' aria-level={1} variant={onBack ? 'heading' : 'title'} numberOfLines={2}>{title || ' '}</Text>

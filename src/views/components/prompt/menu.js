@@ -2,19 +2,18 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { colors, GUTTER, MAX_WIDTH, RADIUS } from '@styles'
-import { useWidgets } from '@views/hooks'
 
 import { Icon } from '../icon'
+import { Overlay } from '../overlay'
 import { Scrim } from '../scrim'
 import { Tappable } from '../tappable'
 import { Text } from '../text'
 
 export function Menu ({ title, anchor, choices, onAnswer }) {
-  const { ModalLayer } = useWidgets()
   const { top, bottom } = useSafeAreaInsets()
   const dismiss = () => onAnswer(null)
   return (
-    <ModalLayer label={title || 'Menu'} onClose={dismiss}>
+    <Overlay label={title || 'Menu'} onClose={dismiss}>
       <Scrim onPress={dismiss} />
       <View style={[styles.place, anchor === 'bottom' && styles.low, { marginTop: top, marginBottom: bottom }]}>
         <ScrollView style={styles.menu}>
@@ -29,7 +28,7 @@ export function Menu ({ title, anchor, choices, onAnswer }) {
           </View>
         </ScrollView>
       </View>
-    </ModalLayer>
+    </Overlay>
   )
 }
 

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { getNotice, noticeActions } from '@core/notices'
 
+import { shieldLastTap } from '../tap-shield'
 import { SnackbarView } from './snackbar'
 
 export function Snackbar () {
@@ -15,5 +16,10 @@ export function Snackbar () {
     if (notice && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(notice.message)
   }, [notice])
 
-  return <SnackbarView notice={notice} onAction={() => dispatch(noticeActions.closed({ wasPressed: true }))} />
+  function accept () {
+    shieldLastTap()
+    dispatch(noticeActions.closed({ wasPressed: true }))
+  }
+
+  return <SnackbarView notice={notice} onAction={accept} />
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { IconButton } from '@components/icon-button'
+import { shieldLastTap } from '@components/tap-shield'
 import { Text } from '@components/text'
 import { getRecorderPhase, recorderActions } from '@core/recorder'
 import { Screen } from '@layouts/screen'
@@ -26,6 +27,7 @@ export function RecorderScreen ({ navigation, route: { params: { place } } }) {
   useEffect(() => () => { dispatch(recorderActions.stop()) }, [dispatch])
 
   async function record () {
+    shieldLastTap()
     const { value } = await dispatch(recorderActions.record(place))
     if (value?.isLeaving) setExit(CommonActions.goBack())
     else if (value?.id) setExit(StackActions.replace('Item', { id: value.id }))
