@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
+import { Text } from '@components/text'
 import { GUTTER } from '@styles'
-
-import { Text } from './text'
 
 export const PrivacyStatement = () => (
   <View style={styles.statement}>
