@@ -12,11 +12,16 @@
       body { overflow: hidden; overscroll-behavior: none; }
       #root { display: flex; }
       :focus-visible { outline: 2px solid #323232; outline-offset: -2px; }
+      [role=menuitem]:focus-visible { outline-color: #ffffff; }
       input:focus-visible, textarea:focus-visible, [tabindex="-1"]:focus-visible { outline: none; }
       textarea[data-grows] { field-sizing: content; }
       /* As flex items, all rows are laid out again when one changes. As layers, each part of each is painted and hit-tested apart. */
       [data-plain-rows], [data-plain-rows] > * { display: block; }
       [data-plain-rows] > * > * * { position: static; z-index: auto; }
+      input[type=range] { appearance: none; background: linear-gradient(to right, currentColor var(--played), var(--rest) 0) center / 100% 4px no-repeat; }
+      input[type=range]::-webkit-slider-thumb { appearance: none; width: 14px; height: 14px; border-radius: 50%; color: inherit; background: currentColor; }
+      input[type=range]::-webkit-slider-container, input[type=range]::-webkit-slider-runnable-track { color: inherit; }
+      input[type=range]:focus-visible { outline: 2px solid #323232; }
     </style>
   </head>
   <body>

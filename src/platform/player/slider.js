@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react'
 
 import { colors, TARGET } from '@styles'
 
-// Beside the brighter accent, Chromium paints the rest of the track black.
-const STYLE = { flex: 1, minWidth: 0, height: TARGET, margin: 0, accentColor: colors.accentDeep }
+// The page's style sheet draws the track and the thumb from these.
+const STYLE = { flex: 1, minWidth: 0, height: TARGET, margin: 0, color: colors.accent, '--rest': colors.outline }
 
 // The browser's own slider, which unlike the phone library's web version works with a keyboard. Values are whole numbers.
 export function Slider ({ label, valueText, value, max, onSlide, onRelease }) {
@@ -18,7 +18,7 @@ export function Slider ({ label, valueText, value, max, onSlide, onRelease }) {
       aria-valuetext={valueText}
       max={max}
       value={value}
-      style={STYLE}
+      style={{ ...STYLE, '--played': `${max && 100 * value / max}%` }}
       onInput={({ target }) => onSlide(target.valueAsNumber)}
     />
   )

@@ -1,4 +1,5 @@
-import { useRef } from 'react'
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useEffectEvent, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Field } from '@components/field'
@@ -8,6 +9,10 @@ import { colors, GUTTER, hairline } from '@styles'
 
 export function SearchField ({ query, onChange, onSubmit }) {
   const input = useRef(null)
+
+  // Coming back to results leaves the keyboard down.
+  const focusIfEmpty = useEffectEvent(() => { if (!query) input.current.focus() })
+  useFocusEffect(useCallback(() => focusIfEmpty(), []))
 
   function clear () {
     onChange('')
@@ -19,7 +24,6 @@ export function SearchField ({ query, onChange, onSubmit }) {
       <Icon name='magnify' color={colors.secondary} />
       <Field
         ref={input}
-        autoFocus
         role='searchbox'
         label='Search all folders'
         value={query}

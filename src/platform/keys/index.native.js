@@ -1,0 +1,1 @@
+// A phone handles the keys of an attached keyboard by itself.
