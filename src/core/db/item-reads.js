@@ -35,7 +35,7 @@ export async function readItem (tx, id) {
 // `page` is a query for item numbers. Skipping rows there touches an index alone.
 async function readSummaries (tx, page, params, order) {
   const rows = await tx.all(
-    `SELECT id, folderId, type, title, preview, pinned, updatedAt, entryCount, doneCount, ${TAG_NAMES} AS tags,
+    `SELECT id, folderId, type, title, preview, filePath, pinned, updatedAt, entryCount, doneCount, ${TAG_NAMES} AS tags,
        (SELECT color FROM folder WHERE folder.id = folderId) AS color
      FROM item WHERE num IN (${page}) ORDER BY ${order}`,
     params

@@ -13,6 +13,7 @@ const Summary = Record({
   type: null,
   title: '',
   preview: '',
+  filePath: null,
   color: null,
   pinned: false,
   updatedAt: 0,

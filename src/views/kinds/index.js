@@ -9,6 +9,7 @@ import { voice } from './voice'
 // - icon
 // - Editor: drawn under the title and tags, with the props { id, entryId, firstInput }. Enter in the title
 //   calls focus() on the ref `firstInput`.
+// - Thumbnail: drawn in the item's row, with the prop { path }
 // - takesFocus: true when a new item starts in the Editor and not in the title
 // - addOptions: rows of the "+" menu, as { label, icon, start({ dispatch, open, place }) }
 // - menuRows({ item, dispatch }): more rows for the editor's menu

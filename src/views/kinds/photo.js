@@ -6,6 +6,7 @@ import { DraftField } from '@components/draft-field'
 import { IconButton } from '@components/icon-button'
 import { MissingFile } from '@components/missing-file'
 import { Overlay } from '@components/overlay'
+import { Thumbnail } from '@components/thumbnail'
 import { Zoomable } from '@components/zoomable'
 import { captureActions } from '@core/capture'
 import { colors } from '@styles'
@@ -54,6 +55,7 @@ const addFrom = source => async ({ dispatch, open, place }) => {
 export const photo = {
   icon: 'image-outline',
   Editor: PhotoEditor,
+  Thumbnail,
   addOptions: [
     { label: 'Photo (Camera)', icon: 'camera-outline', start: addFrom('camera') },
     { label: 'Photo (Library)', start: addFrom('library') }

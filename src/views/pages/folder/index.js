@@ -33,6 +33,7 @@ function Items ({ folderId, onMove, onClearFilter }) {
       key={filter.tags.join()}
       data={rows.toArray()}
       windowSize={7}
+      maxToRenderPerBatch={4}
       contentContainerStyle={styles.list}
       onEndReached={() => dispatch(itemList.loadMore())}
       renderItem={({ item }) => <ItemRow summary={item} onOpen={open} onMove={onMove} />}

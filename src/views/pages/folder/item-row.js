@@ -21,8 +21,10 @@ const Summary = ({ summary, time }) => (
   <View style={styles.words}>
     <View style={styles.line}>
       <View style={styles.title}><Text variant='strong' numberOfLines={2} style={styles.fitted}>{summary.title}</Text></View>
-      {summary.pinned && <Icon name='pin' size={18} color={colors.accent} />}
-      <Text variant='meta'>{time}</Text>
+      <View style={styles.facts}>
+        {summary.pinned && <Icon name='pin' size={18} color={colors.accent} />}
+        <Text variant='meta'>{time}</Text>
+      </View>
     </View>
     {Boolean(summary.preview) && <Text variant='small' numberOfLines={1} style={styles.fitted}>{summary.preview}</Text>}
     <ItemProgress summary={summary} />
@@ -40,6 +42,7 @@ export const ItemRow = memo(({ summary, onOpen, onMove }) => {
   const dispatch = useDispatch()
   const showMenu = useMenu()
   const { id, title, type, pinned, tags } = summary
+  const { icon, Thumbnail } = kindViews[type]
   const time = formatRecent(summary.updatedAt, Date.now())
 
   const pin = {
@@ -65,7 +68,8 @@ export const ItemRow = memo(({ summary, onOpen, onMove }) => {
             onPress={guard(() => onOpen(['Item', { id }]))}
             onLongPress={guard(showOptions)}
           >
-            <Icon name={kindViews[type].icon} color={summary.color} />
+            <Icon name={icon} color={summary.color} />
+            {Thumbnail && <Thumbnail path={summary.filePath} />}
             <Summary summary={summary} time={time} />
           </Tappable>
           <IconButton icon='dots-vertical' size={20} color={colors.secondary} label={`Options for ${title}`} onPress={guard(showOptions)} />
@@ -79,8 +83,10 @@ const styles = StyleSheet.create({
   row: { ...hairline('Bottom'), flexDirection: 'row' },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 66, paddingLeft: GUTTER, paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
+  // The time goes under the title when large text would leave the title no room.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  title: { flexGrow: 1, flexBasis: '60%' },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fitted: { alignSelf: 'flex-start', maxWidth: '100%' },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
   tag: { maxWidth: '100%', paddingHorizontal: 8, paddingVertical: 1, borderRadius: 99, borderWidth: 1, borderColor: colors.accent }
