@@ -1,4 +1,5 @@
 import deburr from 'lodash/deburr'
+import minBy from 'lodash/minBy'
 
 import { lengthProblem, limits } from './limits'
 import { cleanLine, isBlank } from './text'
@@ -18,6 +19,12 @@ export const swatches = [
   { name: 'Brown', color: '#8D6246' },
   { name: 'Grey', color: '#66727D' }
 ]
+
+// Neighbouring swatches look alike. Five shares no factor with their number, so this order still holds them all.
+const spreadColors = swatches.map((_, index) => swatches[(7 + 5 * index) % swatches.length].color)
+
+// The colour that a new folder starts with: one that the fewest of `folders` have.
+export const freshColor = folders => minBy(spreadColors, color => folders.filter(folder => folder.color === color).length)
 
 export const folderSorts = [
   { key: 'updated', label: 'Updated' },

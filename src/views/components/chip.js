@@ -32,7 +32,7 @@ export const ChipRow = ({ children, style }) => (
 )
 
 const styles = StyleSheet.create({
-  target: { paddingHorizontal: 3, borderRadius: 22, maxWidth: '100%' },
+  target: { padding: 3, borderRadius: 22, maxWidth: '100%' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

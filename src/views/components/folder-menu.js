@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux'
 
 import { exportActions } from '@core/export'
 import { folderActions } from '@core/folders'
+import { freshColor } from '@core/rules/folders'
 import { useMenu } from '@views/hooks'
 
 import { FolderSheet } from './folder-sheet'
@@ -33,7 +34,7 @@ export function useFolderMenus () {
   return {
     showCardMenu,
     showHeaderMenu,
-    showNewFolder: () => setEditing({}),
+    showNewFolder: others => setEditing({ folder: { name: '', color: freshColor(others) } }),
     sheet: editing && <FolderSheet folder={editing.folder} onClose={() => setEditing(null)} />
   }
 }

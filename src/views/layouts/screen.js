@@ -11,7 +11,9 @@ function Header ({ title, subtitle, stripe, onBack, actions }) {
     <View testID='header' style={[styles.header, stripe && { borderBottomColor: stripe, borderBottomWidth: 4 }]}>
       {onBack && <IconButton icon='arrow-left' label='Back' onPress={() => onBack()} />}
       <View style={[styles.titles, !onBack && styles.inset]}>
-        <Text role='heading' aria-level={1} variant={onBack ? 'heading' : 'title'} numberOfLines={2}>{title || ' '}</Text>
+        <Text role='heading' aria-level={1} variant={onBack ? 'heading' : 'title'} numberOfLines={2} maxFontSizeMultiplier={1.3}>
+          {title || ' '}
+        </Text>
         {subtitle}
       </View>
       {actions}

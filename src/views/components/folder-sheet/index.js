@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux'
 
 import { folderActions } from '@core/folders'
 import { failureMessage } from '@core/notices'
-import { folderNameProblem, swatches } from '@core/rules/folders'
+import { folderNameProblem } from '@core/rules/folders'
 import { errorCodes } from '@core/utils'
 import { useWidgets } from '@views/hooks'
 
@@ -14,9 +14,7 @@ import { Sheet } from '../sheet'
 import { Text } from '../text'
 import { Swatches } from './swatches'
 
-const NEW_FOLDER = { name: '', color: swatches[0].color }
-
-export function FolderSheet ({ folder = NEW_FOLDER, onClose }) {
+export function FolderSheet ({ folder, onClose }) {
   const dispatch = useDispatch()
   const { SheetInput } = useWidgets()
   const [name, setName] = useState(folder.name)

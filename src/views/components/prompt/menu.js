@@ -17,7 +17,7 @@ export function Menu ({ title, anchor, choices, onAnswer }) {
       <Scrim onPress={dismiss} />
       <View style={[styles.place, anchor === 'bottom' && styles.low, { marginTop: top, marginBottom: bottom }]}>
         <ScrollView style={styles.menu}>
-          {Boolean(title) && <Text variant='small' color={colors.onDarkSecondary} numberOfLines={1} style={styles.title}>{title}</Text>}
+          {Boolean(title) && <Text variant='small' color={colors.onDarkSecondary} numberOfLines={2} style={styles.title}>{title}</Text>}
           <View role='menu' aria-label={title || 'Menu'}>
             {choices.map(({ key, label, icon }) => (
               <Tappable key={key} role='menuitem' style={styles.row} onPress={() => onAnswer(key)}>
@@ -37,6 +37,6 @@ const styles = StyleSheet.create({
   low: { justifyContent: 'flex-end' },
   menu: { flexGrow: 0, minWidth: 230, maxWidth: 288, borderRadius: RADIUS, backgroundColor: colors.dark },
   title: { paddingHorizontal: GUTTER, paddingTop: 14, paddingBottom: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 14, minHeight: 48, paddingHorizontal: GUTTER },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 14, minHeight: 48, paddingHorizontal: GUTTER, paddingVertical: 6 },
   label: { flexShrink: 1 }
 })

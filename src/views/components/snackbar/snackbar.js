@@ -34,8 +34,10 @@ const styles = StyleSheet.create({
   region: { pointerEvents: 'box-none' },
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 8,
+    justifyContent: 'flex-end',
+    columnGap: 8,
     maxWidth: 420,
     paddingLeft: GUTTER,
     paddingRight: 4,
@@ -43,5 +45,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.dark
   },
   passive: { paddingRight: GUTTER, pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: 14 }
+  message: { flexGrow: 1, flexBasis: '60%', paddingVertical: 14 }
 })

@@ -22,5 +22,5 @@ export const Totals = ({ dashboard }) => (
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, paddingHorizontal: GUTTER, paddingTop: GUTTER },
-  card: { flexGrow: 1, flexBasis: '45%', padding: 12, borderRadius: RADIUS, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.field }
+  card: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', padding: 12, borderRadius: RADIUS, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.field }
 })

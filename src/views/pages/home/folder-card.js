@@ -7,7 +7,7 @@ import { Tappable } from '@components/tappable'
 import { Text } from '@components/text'
 import { swatches } from '@core/rules/folders'
 import { plural } from '@core/rules/wording'
-import { colors, RADIUS } from '@styles'
+import { colors, GUTTER, RADIUS } from '@styles'
 
 export const CARD_GAP = 5
 
@@ -15,7 +15,7 @@ export const FolderCard = memo(({ folder, columns, onOpen, onMenu }) => {
   const count = plural(folder.itemCount, 'item')
   const colourName = swatches.find(swatch => swatch.color === folder.color)?.name.toLowerCase()
   return (
-    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+    <View style={[styles.cell, columns > 1 ? { width: `${100 / columns}%` } : styles.alone]}>
       <Tappable
         label={[folder.name, count, colourName].filter(Boolean).join(', ')}
         style={styles.card}
@@ -26,7 +26,7 @@ export const FolderCard = memo(({ folder, columns, onOpen, onMenu }) => {
           <Icon name='folder' color={colors.onDark} />
         </View>
         <View style={styles.words}>
-          <Text variant='strong' numberOfLines={2}>{folder.name}</Text>
+          <Text variant='strong'>{folder.name}</Text>
           <Text variant='meta'>{count}</Text>
         </View>
       </Tappable>
@@ -37,6 +37,7 @@ export const FolderCard = memo(({ folder, columns, onOpen, onMenu }) => {
 
 const styles = StyleSheet.create({
   cell: { padding: CARD_GAP },
+  alone: { marginHorizontal: GUTTER - CARD_GAP },
   card: { flexGrow: 1, justifyContent: 'flex-start', borderRadius: RADIUS, backgroundColor: colors.field, borderWidth: 1, borderColor: colors.rule },
   block: { height: 56, justifyContent: 'center', margin: -1, paddingHorizontal: 12, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   words: { flexGrow: 1, justifyContent: 'space-between', gap: 4, padding: 12 },

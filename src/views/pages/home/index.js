@@ -51,12 +51,14 @@ export function HomeScreen () {
   const { showCardMenu, showNewFolder, sheet } = useFolderMenus()
   useRefresh(() => pinnedList.load({}), [])
   useRefresh(() => folderList.load({ sort }), [sort])
+  const folders = rows.toArray()
+  const create = () => showNewFolder(folders)
 
   return (
     <Screen isTab title='Home'>
-      {rows.size > 0 && <FolderGrid folders={rows.toArray()} onMenu={showCardMenu} />}
-      {filter && !rows.size && <EmptyState icon='folder-outline' message='No folders yet' action='Create folder' onAction={showNewFolder} />}
-      <AddButton label='New Folder' onPress={showNewFolder} />
+      {rows.size > 0 && <FolderGrid folders={folders} onMenu={showCardMenu} />}
+      {filter && !rows.size && <EmptyState icon='folder-outline' message='No folders yet' action='Create folder' onAction={create} />}
+      <AddButton label='New Folder' onPress={create} />
       {sheet}
     </Screen>
   )

@@ -1,5 +1,5 @@
 import compact from 'lodash/compact'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { Icon } from '@components/icon'
@@ -13,10 +13,12 @@ import { colors, GUTTER, RADIUS } from '@styles'
 import { useOpen } from '@views/hooks'
 import { kindViews } from '@views/kinds'
 
-const PinnedCard = ({ summary, onPress }) => (
+const CARD_WIDTH = 164
+
+const PinnedCard = ({ summary, width, onPress }) => (
   <Tappable
     label={compact([summary.title, progressOf(summary) ?? summary.preview, `pinned ${kinds[summary.type].label}`]).join(', ')}
-    style={[styles.card, { borderLeftColor: summary.color }]}
+    style={[styles.card, { width, borderLeftColor: summary.color }]}
     onPress={onPress}
   >
     <View style={styles.heading}>
@@ -31,6 +33,8 @@ export function PinnedStrip () {
   const dispatch = useDispatch()
   const open = useOpen()
   const { rows } = useSelector(pinnedList.getPages)
+  const { width, fontScale } = useWindowDimensions()
+  const cardWidth = Math.min(CARD_WIDTH * Math.max(1, fontScale), 0.75 * width)
   if (!rows.size) return null
   return (
     <>
@@ -43,7 +47,7 @@ export function PinnedStrip () {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.strip}
         onEndReached={() => dispatch(pinnedList.loadMore())}
-        renderItem={({ item }) => <PinnedCard summary={item} onPress={() => open(['Item', { id: item.id }])} />}
+        renderItem={({ item }) => <PinnedCard summary={item} width={cardWidth} onPress={() => open(['Item', { id: item.id }])} />}
       />
     </>
   )
@@ -53,7 +57,6 @@ const styles = StyleSheet.create({
   strip: { paddingLeft: GUTTER, paddingRight: GUTTER - 10 },
   card: {
     flexGrow: 1,
-    width: 164,
     minHeight: 84,
     justifyContent: 'space-between',
     gap: 6,

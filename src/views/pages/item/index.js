@@ -63,5 +63,6 @@ export function ItemScreen ({ navigation, route: { params: { id, entryId } } }) 
 }
 
 const styles = StyleSheet.create({
-  title: { ...typeStyles.title, flexShrink: 0, maxHeight: 132, paddingBottom: 4 }
+  // A share of the screen, so that a long title leaves room to write above the keyboard.
+  title: { ...typeStyles.title, flexShrink: 0, maxHeight: '26%', paddingBottom: 4 }
 })
