@@ -16,6 +16,7 @@ import { Slider } from './player/slider'
 import { printer } from './printer'
 import { recorder } from './recorder'
 import { SheetInput } from './sheet-input'
+import { SmallPicture } from './small-picture'
 import { sqlite } from './sqlite'
 
 export const services = {
@@ -42,5 +43,6 @@ export const widgets = {
   ModalLayer,
   PdfView,
   SheetInput,
-  Slider
+  Slider,
+  SmallPicture
 }

@@ -1,14 +1,15 @@
-import { Image, StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { colors, RADIUS, TARGET } from '@styles'
-import { useFileUri } from '@views/hooks'
+import { useFileUri, useWidgets } from '@views/hooks'
 
-// Photos taken together share a default title, so only the picture tells them apart. Android is told to decode it small.
+// Photos taken together share a default title, so only the picture tells them apart.
 export function Thumbnail ({ path }) {
+  const { SmallPicture } = useWidgets()
   const uri = useFileUri(path)
-  return <Image testID='thumbnail' aria-hidden source={uri ? { uri } : undefined} resizeMethod='resize' style={styles.picture} />
+  return <View testID='thumbnail' aria-hidden style={styles.frame}>{uri && <SmallPicture uri={uri} size={TARGET} />}</View>
 }
 
 const styles = StyleSheet.create({
-  picture: { width: TARGET, height: TARGET, borderRadius: RADIUS, backgroundColor: colors.rule }
+  frame: { width: TARGET, height: TARGET, overflow: 'hidden', borderRadius: RADIUS, backgroundColor: colors.rule }
 })
