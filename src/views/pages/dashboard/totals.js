@@ -1,15 +1,20 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Text } from '@components/text'
 import { formatCount, formatSize } from '@core/rules/wording'
 import { colors, GUTTER, RADIUS } from '@styles'
 
-const Card = ({ label, value }) => (
-  <View accessible role='img' aria-label={`${label}: ${value}`} style={styles.card}>
-    <Text variant='figure'>{value}</Text>
-    <Text variant='small'>{label}</Text>
-  </View>
-)
+const CARD_WIDTH = 130
+
+function Card ({ label, value }) {
+  const { fontScale } = useWindowDimensions()
+  return (
+    <View accessible role='img' aria-label={`${label}: ${value}`} style={[styles.card, { minWidth: CARD_WIDTH * Math.min(fontScale, 2) }]}>
+      <Text variant='figure'>{value}</Text>
+      <Text variant='small'>{label}</Text>
+    </View>
+  )
+}
 
 export const Totals = ({ dashboard }) => (
   <View style={styles.cards}>
@@ -22,5 +27,5 @@ export const Totals = ({ dashboard }) => (
 
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, paddingHorizontal: GUTTER, paddingTop: GUTTER },
-  card: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', padding: 12, borderRadius: RADIUS, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.field }
+  card: { flexGrow: 1, flexBasis: '45%', padding: 12, borderRadius: RADIUS, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.field }
 })
