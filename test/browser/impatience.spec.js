@@ -51,3 +51,22 @@ test('the browser’s Back closes a sheet, saves and leaves an editor, and leave
   await page.evaluate(() => window.history.back())
   await expect(page).toHaveURL('about:blank')
 })
+
+test('the keyboard alone makes a folder and a pinned note, and goes on from where it was', async ({ app, page }) => {
+  await app.button('New Folder').press('Enter')
+  await app.field('Folder name').fill('Art')
+  await page.keyboard.press('Enter')
+  await app.button('Art, 0 items, blue').press('Enter')
+  await app.button('Add item').press('Enter')
+  await expect(app.dialog('Menu')).toBeVisible()
+  for (const key of ['ArrowUp', 'ArrowDown', 'Space']) await page.keyboard.press(key)
+  await app.field('Title').fill('Cubism')
+  await page.getByRole('switch', { name: 'Pin' }).press('Space')
+  await app.button('Back').press('Enter')
+  await expect(app.button(/^Cubism, .*Note, pinned$/)).toBeVisible()
+  await app.button('Back').press('Enter')
+  await expect(app.folderCard('Art')).toBeFocused()
+
+  for (const name of ['Search', 'Home', 'Search']) await page.getByRole('tab', { name }).press('Space')
+  await expect(page.getByRole('searchbox')).toBeFocused()
+})

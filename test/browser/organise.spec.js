@@ -81,6 +81,8 @@ test('check 12: a long press deletes a folder and its photo file', async ({ app 
   await app.addPhotos([await app.picture()])
   await expect(app.field('Caption')).toBeVisible()
   await app.back()
+  const thumbnail = app.page.getByTestId('thumbnail').locator('canvas')
+  await expect.poll(() => thumbnail.evaluate(canvas => canvas.getContext('2d').getImageData(9, 9, 1, 1).data[3])).toBe(255)
   await app.back()
   expect(await app.storedFiles('media')).toHaveLength(1)
 
@@ -115,10 +117,13 @@ test('folders are renamed, recoloured and sorted, and Settings shares the sort',
 })
 
 test('a swipe offers Pin and Delete without opening the item, and Undo brings it back', async ({ app }) => {
-  async function swipeAndTap (title, action) {
+  async function swipe (title) {
     const from = await app.centreOf(app.row(title))
     await app.touch([[from, { x: from.x - 160, y: from.y }]])
     await app.settled(app.row(title))
+  }
+  async function swipeAndTap (title, action) {
+    await swipe(title)
     await app.text(action).tap()
   }
   await app.startInFolder()
@@ -131,6 +136,12 @@ test('a swipe offers Pin and Delete without opening the item, and Undo brings it
   await expect(app.rows()).toHaveCount(0)
   await app.tap('Undo')
   await expect(app.button(/^Cells, .*Note, pinned$/)).toBeVisible()
+
+  await app.addNote({ title: 'Plants' })
+  await swipe('Cells')
+  await swipe('Plants')
+  await expect(app.row('Cells')).toBeInViewport({ ratio: 1 })
+  await expect(app.row('Plants')).not.toBeInViewport({ ratio: 1 })
 })
 
 test('an item moves to another folder', async ({ app }) => {

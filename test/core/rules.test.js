@@ -3,7 +3,7 @@ import fc from 'fast-check'
 import sum from 'lodash/sum'
 
 import { blankItem, findProblems, normalise } from '@core/kinds'
-import { folderNameProblem, nameSortKey, swatches } from '@core/rules/folders'
+import { folderNameProblem, freshColor, nameSortKey, swatches } from '@core/rules/folders'
 import { linkHref, parseLink } from '@core/rules/links'
 import { percentages } from '@core/rules/percentages'
 import { cleanTag, hasTagSeparator, withTypedTags } from '@core/rules/tags'
@@ -155,6 +155,14 @@ test('percentages add up to 100, and the largest remainders are rounded up', () 
     expect(Math.max(...errors) - Math.min(...errors)).toBeLessThanOrEqual(1 + 1e-9)
     expect(shares.filter((_, index) => !counts[index]).every(share => share === 0)).toBe(true)
   }), SEEDED)
+})
+
+test('new folders take every colour before any comes again', () => {
+  const folders = []
+  while (folders.length < 2 * swatches.length) folders.push({ color: freshColor(folders) })
+  const colors = folders.map(folder => folder.color)
+  expect(new Set(colors.slice(0, swatches.length)).size).toBe(swatches.length)
+  expect(colors.slice(swatches.length)).toEqual(colors.slice(0, swatches.length))
 })
 
 test('durations and sizes read as people write them', () => {
