@@ -96,7 +96,7 @@ test('a damaged database gets the recovery screen, keeps its files, and is repla
   await app.startInFolder()
   await addPhoto(app)
   await app.open()
-  await openStorage(app)
+  await app.tab('Settings')
   const [download] = await Promise.all([page.waitForEvent('download'), app.tap(/^Back up/)])
   await download.saveAs(testInfo.outputPath('backup.zip'))
   await expect(app.text('Backed up 1 item')).toBeVisible()

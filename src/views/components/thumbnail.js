@@ -7,7 +7,7 @@ import { useFileUri, useWidgets } from '@views/hooks'
 export function Thumbnail ({ path }) {
   const { SmallPicture } = useWidgets()
   const uri = useFileUri(path)
-  return <View testID='thumbnail' aria-hidden style={styles.frame}>{uri && <SmallPicture uri={uri} size={TARGET} />}</View>
+  return <View testID='thumbnail' aria-hidden style={styles.frame}>{uri && <SmallPicture path={path} uri={uri} size={TARGET} />}</View>
 }
 
 const styles = StyleSheet.create({
