@@ -139,6 +139,18 @@ test('the keyboard alone is enough', async ({ app, list, keys }) => {
   await list.shows(['a', 'c?'])
 })
 
+test('a tap on the words puts the caret under the finger, and one beside them or a key puts it at the end', async ({ app, list, keys }) => {
+  await keys.type('coat\nمعطف\npen')
+  await app.button('Edit coat').tap({ position: { x: 1, y: 24 } })
+  await keys.type('lab ')
+  await app.button('Edit pen').tap()
+  await keys.type('cil')
+  await app.tap('Stop editing')
+  await app.button('Edit معطف').press('Enter')
+  await keys.type('!')
+  await list.shows(['lab coat', 'معطف!', 'pencil'])
+})
+
 test('a tick redraws its own row and no other', async ({ app, list, keys }) => {
   await keys.type('a\nb\nc')
   await app.tap('Stop editing')

@@ -53,6 +53,13 @@ export const entryInput = {
     if (caret !== undefined) input.setSelectionRange(caret, caret)
   },
 
+  // The place in a row's text that was pressed. A key press has none.
+  caretAt ({ currentTarget, detail, clientX, clientY }) {
+    if (!detail) return undefined
+    const place = document.caretPositionFromPoint?.(clientX, clientY)
+    return place?.offsetNode.nodeType === window.Node.TEXT_NODE && currentTarget.contains(place.offsetNode) ? place.offset : undefined
+  },
+
   // Undo and redo work wherever the focus is, except in another field or a dialog.
   useHistoryKeys (onCommand) {
     useEffect(() => {

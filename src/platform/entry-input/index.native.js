@@ -53,6 +53,8 @@ export const entryInput = {
     if (caret !== undefined) input.setSelection(caret, caret)
   },
 
+  // A phone's text does not tell which letter was pressed.
+  caretAt: () => undefined,
   useHistoryKeys: () => {},
   rowProps: () => null,
   keepsFocus: null,

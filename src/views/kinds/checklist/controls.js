@@ -8,7 +8,6 @@ export function createControls ({ dispatch, getState }, id) {
   const select = selector => selector(getState(), id)
   const edit = (name, entryId, details) => dispatch(checklistActions.edit({ id, name, entryId, ...details }))
   const others = {
-    start: entryId => dispatch(placeCursor(id, { entryId, caret: select(getRowLookup)(entryId).text.length })),
     finish: () => dispatch(placeCursor(id, null)),
     previous: entryId => dispatch(checklistActions.leaveEntry({ id, entryId, direction: -1 })),
     next: entryId => dispatch(checklistActions.leaveEntry({ id, entryId, direction: 1 })),

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import DraggableFlatList from 'react-native-draggable-flatlist'
 import { useSelector } from 'react-redux'
 
-import { Icon } from '@components/icon'
 import { Tappable } from '@components/tappable'
 import { Text } from '@components/text'
 import { getRows } from '@core/checklists'
@@ -13,6 +12,7 @@ import { colors, GUTTER, TARGET } from '@styles'
 import { useControls } from './controls'
 import { EntryRow } from './entry-row'
 import { LINE_ROW } from './row-heights'
+import { TickBox } from './tick-box'
 import { TickedHeading } from './ticked-heading'
 import { useScrolling } from './use-scrolling'
 
@@ -32,7 +32,7 @@ function FirstEntry () {
   const { run } = useControls()
   return (
     <Tappable style={styles.first} onPress={() => run('add')}>
-      <Icon name='checkbox-blank-outline' color={colors.outline} />
+      <TickBox />
       <Text color={colors.secondary}>Type or paste a list</Text>
     </Tappable>
   )
@@ -97,5 +97,5 @@ const styles = StyleSheet.create({
   // A box of its own, so that a change in a row or around the list does not lay out the other again.
   scroller: { position: 'absolute', width: '100%', height: '100%', contain: 'strict' },
   content: { paddingBottom: LINE_ROW },
-  first: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 10, minHeight: LINE_ROW, paddingHorizontal: GUTTER }
+  first: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 13, minHeight: LINE_ROW, paddingHorizontal: GUTTER + 3 }
 })

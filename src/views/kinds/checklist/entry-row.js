@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@components/icon-button'
 import { Tappable } from '@components/tappable'
 import { Text } from '@components/text'
+import { placeCursor } from '@core/checklists'
 import { isFilled } from '@core/rules/entries'
 import { colors, hairline, type } from '@styles'
 import { useWidgets } from '@views/hooks'
@@ -19,7 +20,7 @@ const READER_ACTIONS = Object.entries(ENTRY_COMMANDS).map(([name, { label }]) =>
 
 // A row reads its own entry, so that a tick or a key redraws no other.
 export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, liftedId, isFound }) {
-  const { run } = useControls()
+  const { id, run, dispatch } = useControls()
   const { entryInput } = useWidgets()
   const row = useRow(entryId)
   if (!row) return null
@@ -27,6 +28,7 @@ export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, lifte
   const { text, done, depth, hasSunk, parentId, cursor } = row
   const name = isFilled(row) ? text : 'Blank entry'
   const readerProps = { accessibilityActions: READER_ACTIONS, onAccessibilityAction: event => run(event.nativeEvent.actionName, entryId) }
+  const startEditing = press => dispatch(placeCursor(id, { entryId, caret: Math.min(text.length, entryInput.caretAt(press) ?? Infinity) }))
   const isCarried = Boolean(parentId) && parentId === liftedId
   return (
     <View
@@ -49,7 +51,7 @@ export const EntryRow = memo(function EntryRow ({ entryId, drag, isLifted, lifte
       {cursor
         ? <EntryField entryId={entryId} text={text} cursor={cursor} style={[styles.words, styles.field, done && styles.done]} />
         : (
-          <Tappable label={`Edit ${name}`} style={styles.words} onPress={() => run('start', entryId)} {...readerProps} {...entryInput.keepsFocus}>
+          <Tappable label={`Edit ${name}`} style={styles.words} onPress={startEditing} {...readerProps} {...entryInput.keepsFocus}>
             <Text style={done && styles.done}>{text || ' '}</Text>
           </Tappable>
           )}
