@@ -6,7 +6,7 @@ import { removeItem } from '@core/items'
 import { kinds } from '@core/kinds'
 import { failureMessage, notify } from '@core/notices'
 import { choose } from '@core/prompts'
-import { inTurn, newId, onEvery, onFirst, read, service } from '@core/utils'
+import { inTurn, newId, onEvery, onFirst, quietly, read, service } from '@core/utils'
 
 import { draftActions } from './actions'
 import { autosave, saveDraft } from './saving'
@@ -46,20 +46,16 @@ function * leaveDraft (id) {
 }
 
 // The failure is already on the draft, which stays.
-function * saveIfPossible (id) {
-  try {
-    yield call(saveDraft, id)
-  } catch {}
-}
+const saveIfPossible = id => quietly(call(saveDraft, id))
 
 function * closeDraft (id) {
-  yield call(saveIfPossible, id)
+  yield saveIfPossible(id)
   if (!(yield select(getIsUnsaved, id))) yield put(draftActions.dropped(id))
 }
 
 // Saving first lets Undo bring back the last words too.
 function * removeDraft (id) {
-  yield call(saveIfPossible, id)
+  yield saveIfPossible(id)
   if ((yield select(getDraft, id))?.isStored) yield call(removeItem, id)
   yield put(draftActions.dropped(id))
 }

@@ -7,7 +7,7 @@ export const service = (name, method, ...args) => call(function * () {
   return yield call([yield getContext(name), method], ...args)
 })
 
-// For tidying that a later launch repeats. Its failure must not make work that has committed look failed.
+// For a step whose failure must not fail the work around it, such as tidying that a later launch repeats.
 // Gives whether it worked.
 export const quietly = effect => call(function * () {
   try {
