@@ -1,3 +1,5 @@
+import './scheduling'
+
 import { BackStep } from './back-step'
 import { clipboard } from './clipboard'
 import { documents } from './documents'

@@ -46,6 +46,18 @@ test('an entry is dragged by its handle, and a parent takes its sub-entries alon
   await list.shows(['ink', 'pen', '  map', 'x pad'])
 })
 
+test('a drag is not cancelled by work that a busy browser has put off', async ({ app, page, list, keys }) => {
+  await keys.type('pen')
+  await page.addInitScript(() => { window.requestIdleCallback = work => window.addEventListener('touchmove', work, { once: true }) ?? 1 })
+  await list.reload()
+  await app.tap('Add entry')
+  await list.paste('ink\npad\nmap')
+  await dragOnto(app, list, 'map', 'ink')
+  await list.shows(['pen', 'map', 'ink', 'pad'])
+  await dragOnto(app, list, 'pad', 'pen')
+  await list.shows(['pad', 'pen', 'map', 'ink'])
+})
+
 test('an unticked entry returns to its place, and the view is remembered', async ({ app, list, keys }) => {
   await list.option('Ticked to bottom')
   await app.tap('Add entry')
@@ -137,6 +149,17 @@ test('the keyboard alone is enough', async ({ app, list, keys }) => {
   await expect(list.input()).toBeHidden()
   await press(keys, 'Control+Shift+z')
   await list.shows(['a', 'c?'])
+})
+
+test('the focus passes from row to row through inputs alone, so that the keyboard stays up', async ({ page, list, keys }) => {
+  await keys.type('pen\nink')
+  await page.evaluate(() => {
+    window.focused = []
+    document.addEventListener('focusin', ({ target }) => window.focused.push(target.dataset.testid ?? target.value))
+  })
+  await keys.press('ArrowUp')
+  await expect(list.input()).toHaveValue('pen')
+  expect(await page.evaluate(() => window.focused)).toEqual(['stand-in-input', 'pen'])
 })
 
 test('a tap on the words puts the caret under the finger, and one beside them or a key puts it at the end', async ({ app, list, keys }) => {

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react'
 
-import { checklistActions, getCursor, getEntries, getRowLookup, getView, placeCursor } from '@core/checklists'
+import { checklistActions, getCursor, getEntries, getView, placeCursor } from '@core/checklists'
 import { applyEdit } from '@core/rules/checklist/edits'
 
 // What the parts of one editor share. It never changes, so it redraws nothing.

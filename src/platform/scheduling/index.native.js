@@ -1,0 +1,1 @@
+// Phones run a list's deferred work at once.
