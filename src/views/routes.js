@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { NavigationContainer } from '@react-navigation/native'
+import { NavigationContainer, useIsFocused } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { StyleSheet, View } from 'react-native'
 
 import { CrashBoundary } from '@components/crash-boundary'
 import { shieldLastTap } from '@components/tap-shield'
@@ -28,6 +29,9 @@ const withBoundary = ({ navigation, children }) => (
   <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
 )
 
+// A browser keeps the other tabs under the chosen one, where the Tab key would still reach them.
+const TabScreen = props => <View inert={!useIsFocused()} style={styles.fill}>{withBoundary(props)}</View>
+
 function StackedScreen ({ navigation, route, children }) {
   const { BackStep } = useWidgets()
   return (
@@ -39,7 +43,7 @@ function StackedScreen ({ navigation, route, children }) {
 }
 
 const Tabs = () => (
-  <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={withBoundary} tabBar={props => <TabBar {...props} />}>
+  <Tab.Navigator screenOptions={{ headerShown: false }} screenLayout={props => <TabScreen {...props} />} tabBar={props => <TabBar {...props} />}>
     <Tab.Screen name='Home' component={HomeScreen} options={{ icon: 'folder-outline' }} />
     <Tab.Screen name='Search' component={SearchScreen} options={{ icon: 'magnify' }} />
     <Tab.Screen name='Dashboard' component={DashboardScreen} options={{ icon: 'chart-box-outline' }} />
@@ -59,3 +63,7 @@ export const Routes = () => (
     </Stack.Navigator>
   </NavigationContainer>
 )
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 }
+})

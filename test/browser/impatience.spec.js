@@ -69,4 +69,6 @@ test('the keyboard alone makes a folder and a pinned note, and goes on from wher
 
   for (const name of ['Search', 'Home', 'Search']) await page.getByRole('tab', { name }).press('Space')
   await expect(page.getByRole('searchbox')).toBeFocused()
+  await page.keyboard.press('Shift+Tab')
+  await expect(page.getByLabel('New Folder')).not.toBeFocused()
 })

@@ -25,7 +25,7 @@ export function SettingsScreen () {
         <ListRow
           icon='database-outline'
           title='Storage'
-          detail='See the space used, check or erase'
+          detail='Space used, check and erase'
           endIcon='chevron-right'
           onPress={() => open(['Storage'])}
         />
