@@ -1,6 +1,7 @@
 /* eslint-env jest */
 // What each screen must show and offer, on a library that holds all six types.
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 
 import { Icon } from '@components/icon'
 
@@ -95,6 +96,7 @@ test('a folder shows its colour and its menu, a swipe unpins, and Home then hide
   await tap('Options for Cells')
   await choose('Pin')
   await expectRows([/pinned$/])
+  act(() => screen.UNSAFE_getByType(ReanimatedSwipeable).props.onSwipeableOpenStartDrag())
   fireEvent.press(screen.getByText('Unpin', { includeHiddenElements: true }))
   await expectRows([/Note$/])
 
