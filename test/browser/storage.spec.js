@@ -8,8 +8,8 @@ const MARKER = 'zyxqwombat'
 
 async function openStorage (app) {
   await app.tab('Settings')
-  await app.tap(/^Storage/)
-  await expect(app.heading('Storage')).toBeVisible()
+  await app.tap(/^Storage and privacy/)
+  await expect(app.heading('Storage and privacy')).toBeVisible()
 }
 
 // How many files of the origin, the database's included, hold the text.

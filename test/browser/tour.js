@@ -102,7 +102,7 @@ async function visitTabs (app, visit) {
   await visit('dashboard')
   await app.tab('Settings')
   await visit('settings')
-  await app.button(/^Storage/).tap()
+  await app.button(/^Storage and privacy/).tap()
   await visit('storage')
   await app.back()
   await app.tap('Licences')

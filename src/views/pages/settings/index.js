@@ -1,7 +1,9 @@
 import { ScrollView } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { BackupRows } from '@components/backup-rows'
 import { ListRow } from '@components/list-row'
+import { PrivacyStatement } from '@components/privacy-statement'
 import { SectionTitle } from '@components/section-title'
 import { SortControl } from '@components/sort-control'
 import { searchActions } from '@core/search'
@@ -9,8 +11,6 @@ import { Screen } from '@layouts/screen'
 import { useOpen } from '@views/hooks'
 
 import { version } from '../../../../package.json'
-import { BackupRows } from './backup-rows'
-import { PrivacyStatement } from './privacy-statement'
 
 export function SettingsScreen () {
   const dispatch = useDispatch()
@@ -20,17 +20,17 @@ export function SettingsScreen () {
       <ScrollView>
         <SectionTitle title='Default sort'><SortControl label='Default sort' /></SectionTitle>
         <ListRow icon='history' title='Clear recent searches' onPress={() => dispatch(searchActions.forgetRecents())} />
-        <SectionTitle title='Your library' />
+        <SectionTitle title='Backup' />
         <BackupRows />
+        <SectionTitle title='Privacy' />
+        <PrivacyStatement />
         <ListRow
-          icon='database-outline'
-          title='Storage'
-          detail='Space used, check and erase'
+          icon='shield-lock-outline'
+          title='Storage and privacy'
+          detail='Space used, Check library and Erase everything'
           endIcon='chevron-right'
           onPress={() => open(['Storage'])}
         />
-        <SectionTitle title='Privacy' />
-        <PrivacyStatement />
         <SectionTitle title='About' />
         <ListRow icon='scale-balance' title='Licences' endIcon='chevron-right' onPress={() => open(['Licences'])} />
         <ListRow icon='information-outline' title='Version' detail={version} />

@@ -1,7 +1,9 @@
 import { ScrollView } from 'react-native'
 import { useDispatch } from 'react-redux'
 
+import { BackupRows } from '@components/backup-rows'
 import { ListRow } from '@components/list-row'
+import { PrivacyStatement } from '@components/privacy-statement'
 import { SectionTitle } from '@components/section-title'
 import { startupActions } from '@core/startup'
 import { storageActions } from '@core/storage'
@@ -13,10 +15,14 @@ import { SetAsideRow, SpaceUsed } from './space-used'
 export function StorageScreen ({ navigation }) {
   const dispatch = useDispatch()
   return (
-    <Screen title='Storage' onBack={() => navigation.goBack()}>
+    <Screen title='Storage and privacy' onBack={() => navigation.goBack()}>
       <ScrollView>
+        <SectionTitle title='Privacy' />
+        <PrivacyStatement />
         <SectionTitle title='Space used' />
         <SpaceUsed />
+        <SectionTitle title='Backup' />
+        <BackupRows />
         <SectionTitle title='Library' />
         <ListRow
           icon='database-check-outline'

@@ -1,9 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux'
 
-import { ListRow } from '@components/list-row'
 import { backupActions } from '@core/backup'
 import { getPreferences } from '@core/preferences'
 import { formatFullMoment } from '@core/rules/dates'
+
+import { ListRow } from './list-row'
 
 export function BackupRows () {
   const dispatch = useDispatch()

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Text } from '@components/text'
 import { GUTTER } from '@styles'
+
+import { Text } from './text'
 
 export const PrivacyStatement = () => (
   <View style={styles.statement}>
