@@ -38,8 +38,11 @@ function createDriver (page) {
       await button.waitForElementState('hidden')
     },
 
-    // The word alone stays through a save that is over in a moment.
-    saved: () => expect(app.text('Saved')).toHaveAttribute('aria-busy', 'false'),
+    // The word stays through a save that is over in a moment, but the page objects to closing until then.
+    async saved () {
+      await expect.poll(() => page.evaluate(() => window.dispatchEvent(new Event('beforeunload', { cancelable: true })))).toBe(true)
+      await expect(app.text('Saved')).toBeVisible()
+    },
 
     // Waits until a touch no longer counts as the second half of a double tap.
     rested: () => page.getByTestId('tap-shield').first().waitFor({ state: 'detached' }),

@@ -1,4 +1,4 @@
 export { draftActions } from './actions'
 export { draftsReducer } from './reducer'
 export { draftSagas } from './sagas'
-export { getDraft, getDraftItem, getDraftProblems, getDrafts, getHasUnsavedWork, getIsUnsaved, getSaveStatus } from './selectors'
+export { getDraft, getDraftItem, getDraftProblems, getDrafts, getHasUnsavedWork, getIsUnsaved, getRestingStatus, getSaveStatus } from './selectors'

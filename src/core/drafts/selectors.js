@@ -14,9 +14,11 @@ export const getDraftProblems = createSelector([getDraftItem], item => item ? fi
 export const getIsUnsaved = createSelector([getDraft], draft => Boolean(draft) && isUnsaved(draft), LAST_ONLY)
 export const getHasUnsavedWork = state => getDrafts(state).some((_, id) => getIsUnsaved(state, id))
 
+export const getRestingStatus = (state, id) => getDraft(state, id)?.isStored ? 'saved' : 'new'
+
 export function getSaveStatus (state, id) {
+  if (!getIsUnsaved(state, id)) return getRestingStatus(state, id)
   const draft = getDraft(state, id)
-  if (!getIsUnsaved(state, id)) return draft?.isStored ? 'saved' : 'new'
   const isHeldBack = draft.failure || kinds[draft.item.type].savesOnRequest || !isEmpty(getDraftProblems(state, id))
   return isHeldBack ? 'unsaved' : 'saving'
 }

@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { memo, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { IconButton } from '@components/icon-button'
@@ -11,7 +11,7 @@ import { LINE_ROW } from './row-heights'
 const TAP_SLOP = 8
 
 // Dragging it moves the entry, and a tap offers the same moves as a menu.
-export function DragHandle ({ entryId, name, drag }) {
+export const DragHandle = memo(function DragHandle ({ entryId, name, drag }) {
   const { run, wouldChange } = useControls()
   const showMenu = useMenu()
   const startY = useRef()
@@ -42,7 +42,7 @@ export function DragHandle ({ entryId, name, drag }) {
       onPress={showOptions}
     />
   )
-}
+})
 
 const styles = StyleSheet.create({
   button: { minHeight: LINE_ROW },

@@ -2,12 +2,12 @@ import { usePreventRemove } from '@react-navigation/native'
 import noop from 'lodash/noop'
 import { useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { Button } from '@components/button'
 import { Problem } from '@components/problem'
 import { Text } from '@components/text'
-import { draftActions, getDraft, getIsUnsaved, getSaveStatus } from '@core/drafts'
+import { draftActions, getDraft, getIsUnsaved, getRestingStatus, getSaveStatus } from '@core/drafts'
 import { failureMessage } from '@core/notices'
 import { colors, GUTTER } from '@styles'
 import { useHasLasted } from '@views/hooks'
@@ -16,29 +16,31 @@ import { useHasLasted } from '@views/hooks'
 const MOMENT_MS = 100
 const STATUS_WORDS = { new: 'New', saving: 'Saving…', unsaved: 'Not saved', saved: 'Saved' }
 
+const useIsStillUnsaved = id => useHasLasted(getIsUnsaved, id, MOMENT_MS)
+
 // A save that is over in a moment does not make the word blink.
 export function SaveStatus ({ id }) {
-  const status = useSelector(state => getSaveStatus(state, id))
-  const isStored = useSelector(state => getDraft(state, id)?.isStored)
-  const isBrief = !useHasLasted(useSelector(state => getIsUnsaved(state, id)), MOMENT_MS) && status === 'saving'
-  return <Text variant='meta' aria-busy={status === 'saving'}>{STATUS_WORDS[isBrief ? (isStored ? 'saved' : 'new') : status]}</Text>
+  const isStillUnsaved = useIsStillUnsaved(id)
+  const status = useSelector(state => {
+    const current = getSaveStatus(state, id)
+    return current === 'saving' && !isStillUnsaved ? getRestingStatus(state, id) : current
+  })
+  return <Text variant='meta'>{STATUS_WORDS[status]}</Text>
 }
 
 // Holds Back until the draft is stored, or the owner gives it up.
 export function LeaveGuard ({ id, navigation }) {
-  const dispatch = useDispatch()
-  const isUnsaved = useSelector(state => getIsUnsaved(state, id))
+  const { dispatch, getState } = useStore()
+  // The swipe back of iOS must be held before it begins, which redraws every screen.
+  const isSwipeHeld = useIsStillUnsaved(id)
+  usePreventRemove(isSwipeHeld, noop)
 
-  useEffect(() => {
-    if (!isUnsaved) return
-    return navigation.addListener('beforeRemove', async event => {
-      event.preventDefault()
-      if ((await dispatch(draftActions.leave(id))).value) navigation.dispatch(event.data.action)
-    })
-  }, [dispatch, id, isUnsaved, navigation])
+  useEffect(() => navigation.addListener('beforeRemove', async event => {
+    if (!isSwipeHeld && !getIsUnsaved(getState(), id)) return
+    event.preventDefault()
+    if ((await dispatch(draftActions.leave(id))).value) navigation.dispatch(event.data.action)
+  }), [dispatch, getState, id, isSwipeHeld, navigation])
 
-  // The swipe back of iOS must be held before it begins. That redraws every screen, and most saves are over sooner.
-  usePreventRemove(useHasLasted(isUnsaved, MOMENT_MS), noop)
   return null
 }
 
