@@ -98,6 +98,8 @@ test.describe('in a folder', () => {
   test('a photo from the camera zooms with a pinch, and its caption is found', async ({ app }) => {
     await app.addPhotos([await app.picture()], 'Camera')
     const photo = app.page.getByRole('img', { name: 'Photo' })
+    expect(await photo.boundingBox()).toMatchObject({ x: 0, width: 390 })
+    expect(await photo.evaluate(view => view.offsetWidth)).toBe(780)
     const { x, y } = await app.centreOf(photo)
     await app.touch([[{ x: x - 30, y }, { x: x - 150, y }], [{ x: x + 30, y }, { x: x + 150, y }]])
     await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(600)

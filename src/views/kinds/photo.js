@@ -15,7 +15,7 @@ import { useDraftField, useFileUri } from '@views/hooks'
 // Android would otherwise decode the photo at the size of the frame, and it would blur when enlarged.
 const Preview = ({ uri, onError, ...button }) => (
   <Zoomable extraButton={<IconButton color={colors.onDark} {...button} />}>
-    <Image source={{ uri }} accessibilityLabel='Photo' accessible resizeMode='contain' resizeMethod='scale' style={styles.fill} onError={onError} />
+    <Image source={{ uri }} accessibilityLabel='Photo' accessible resizeMode='contain' resizeMethod='scale' style={styles.oversized} onError={onError} />
   </Zoomable>
 )
 
@@ -64,6 +64,8 @@ export const photo = {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // iOS always decodes a photo at the size of its view, so the view is twice the frame and is drawn at half.
+  oversized: { position: 'absolute', left: '-50%', top: '-50%', width: '200%', height: '200%', transform: [{ scale: 0.5 }] },
   fullScreen: { flex: 1, backgroundColor: colors.rule },
   caption: { maxHeight: 140 }
 })
