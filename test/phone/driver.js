@@ -10,6 +10,7 @@ import { Root } from '@views/root'
 configure({ asyncUtilTimeout: 20000 })
 
 let running = null
+const abandoned = []
 
 async function quit () {
   running?.view.unmount()
@@ -17,7 +18,10 @@ async function quit () {
   running = null
 }
 
-afterEach(quit)
+afterEach(async () => {
+  await quit()
+  for (const store of abandoned.splice(0)) await store.close()
+})
 
 export const find = (role, name) => screen.findByRole(role, { name })
 export const field = label => screen.findByLabelText(label)
@@ -40,6 +44,15 @@ export async function launch () {
   await store.dispatch(startupActions.launch())
   running = { store, view: render(<Root store={store} widgets={widgets} />) }
   await find('heading', 'Home')
+}
+
+// The old store is abandoned, so that none of its work gets to tidy up.
+export async function launchAfterKill () {
+  const { view, store } = running
+  view.unmount()
+  running = null
+  await launch()
+  abandoned.push(store)
 }
 
 export async function back () {

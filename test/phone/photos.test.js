@@ -16,6 +16,12 @@ function pickFromLibrary (...chosen) {
   return photos.pick('library')
 }
 
+async function prepareAndDiscard (picked) {
+  const stored = await photos.prepare(picked)
+  await photos.discard([picked])
+  return stored
+}
+
 afterEach(() => expect(unreleased.size).toBe(0))
 
 test.each([
@@ -25,7 +31,7 @@ test.each([
   ['a GIF', Buffer.from('GIF89a\x20\0\x10\0'), { format: 'png', width: 32, height: 16 }]
 ])('prepares %s, and leaves no other copy', async (_, bytes, expected) => {
   const [picked] = await pickFromLibrary(bytes)
-  const stored = await photos.prepare(picked)
+  const stored = await prepareAndDiscard(picked)
   expect(readStored(stored)).toEqual(expected)
   expect(path.extname(stored)).toBe(expected.format === 'png' ? '.png' : '.jpg')
   expect(device.allFiles()).toEqual([`caches/${stored}`])
@@ -34,7 +40,7 @@ test.each([
 test('a later pick spares the picks that still wait, and discard removes them', async () => {
   const [first, second] = await pickFromLibrary(makePicture({ width: 10 }), makePicture({ width: 20 }))
   await photos.discard([first, ...await pickFromLibrary(makePicture())])
-  const stored = await photos.prepare(second)
+  const stored = await prepareAndDiscard(second)
   expect(readStored(stored).width).toBe(20)
   expect(device.allFiles()).toEqual([`caches/${stored}`])
 })
@@ -88,24 +94,26 @@ test('a pick that failed on a full disk is prepared once there is room', async (
   device.fillDisk()
   await expect(photos.prepare(picked)).rejects.toMatchObject({ code: 'STORAGE_FULL' })
   device.freeDisk()
-  const stored = await photos.prepare(picked)
+  const stored = await prepareAndDiscard(picked)
   expect(readStored(stored).width).toBe(77)
   expect(device.allFiles()).toEqual([`caches/${stored}`])
 })
 
-test('a photo taken while Android had ended the app survives the clean-up at start', async () => {
-  fs.writeFileSync(path.join(device.caches, 'rn_image_picker_lib_temp_taken.jpg'), makePicture({ width: 77 }))
-  fs.writeFileSync(path.join(device.caches, 'rn_image_picker_lib_temp_cancelled.jpg'), '')
+const cameraFile = id => path.join(device.temporary, `${device.isIos ? id : `rn_image_picker_lib_temp_${id}`}.jpg`)
+
+test('a photo that the camera left to a killed app survives the clean-up at start', async () => {
+  fs.writeFileSync(cameraFile('6F1C2B7A-0D3E-4C55-9A10-2B8E7F6D5C41'), makePicture({ width: 77 }))
+  fs.writeFileSync(cameraFile('0A9B8C7D-6E5F-4A3B-8C1D-0E9F8A7B6C52'), '')
   const picks = await photos.recoverPicks()
   await files.clearScratch()
   expect(picks).toHaveLength(1)
-  expect(readStored(await photos.prepare(picks[0])).width).toBe(77)
+  expect(readStored(await prepareAndDiscard(picks[0])).width).toBe(77)
   expect(await photos.recoverPicks()).toEqual([])
 })
 
 test.each(['jpeg', 'png'])('scales a %s for export in its own format, and leaves no copy', async format => {
   const [picked] = await pickFromLibrary(makePicture({ format, width: 2000, height: 1000 }))
-  await files.move(await photos.prepare(picked), 'media/photo')
+  await files.move(await prepareAndDiscard(picked), 'media/photo')
   const { dataUri, ...size } = await photos.scaleForExport('media/photo', 500000)
   const [prefix, base64] = dataUri.split(',')
   expect(size).toEqual({ width: 1000, height: 500 })

@@ -33,6 +33,7 @@ function * addPicks (picks, place) {
         report(index / picks.length, `${index + 1} of ${picks.length}`)
         try {
           ids.push(yield call(addPhoto, pick, place))
+          yield quietly(service('photos', 'discard', [pick]))
         } catch (error) {
           if (error.code !== errorCodes.REFUSED) throw error
           refusals.push(error.message)
@@ -59,7 +60,7 @@ function * pickPhotos (source) {
   }
 }
 
-// Android may kill the app while the camera is open, so the photo's folder is noted beforehand.
+// The app may be killed before the photo is saved, as Android often does while the camera is open. So the photo's folder is noted beforehand.
 const noteCameraFolder = cameraFolderId => putResolve(preferenceActions.change({ cameraFolderId }))
 
 export function * addPhotos ({ source, ...place }) {

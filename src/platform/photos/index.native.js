@@ -2,8 +2,8 @@ import { MAX_PHOTO_PIXELS } from '@core/rules/photo'
 import { refusal, storageFull } from '@core/utils/errors'
 
 import { files } from '../files'
-import { absolutePath, blameFullDisk, moveAbsolute, pathFromUri, removeAbsolute, sizeOf } from '../files/disk'
-import { discard, pick, recoverPicks } from './picks'
+import { absolutePath, blameFullDisk, moveAbsolute, pathFromUri, removeAbsolute } from '../files/disk'
+import { discard, hold, pick, recoverPicks } from './picks'
 import { redraw } from './redraw'
 import { EXPORT_QUALITY, STORED_QUALITY, newScratchPath, peek } from './shared'
 
@@ -32,20 +32,12 @@ export const photos = {
   discard,
   recoverPicks,
 
-  // A photo just taken exists nowhere else, so after a failure the pick can be prepared again, until it is discarded.
+  // A pick can be prepared again, until it is discarded.
   async prepare (picked) {
+    const original = await hold(picked)
     // When a download or a write fails, iOS names a copy that it never wrote, and Android an empty one.
-    if (!await sizeOf(picked)) throw await blameFullDisk(notHandedOver())
-    const original = newScratchPath('original')
-    await moveAbsolute(picked, absolutePath(original))
-    try {
-      const path = await keepInScratch(await redraw(original, MAX_PHOTO_PIXELS, { compress: STORED_QUALITY }))
-      await discard([picked, absolutePath(original)])
-      return path
-    } catch (error) {
-      await moveAbsolute(absolutePath(original), picked)
-      throw error
-    }
+    if (!original) throw await blameFullDisk(notHandedOver())
+    return keepInScratch(await redraw(original, MAX_PHOTO_PIXELS, { compress: STORED_QUALITY }))
   },
 
   async scaleForExport (path, maxPixels) {
