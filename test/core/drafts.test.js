@@ -1,5 +1,6 @@
 /* eslint-env jest */
-import { draftActions, getDraft, getDraftItem, getSaveStatus } from '@core/drafts'
+import { draftActions, getDraft, getDraftItem, getDraftProblems, getSaveStatus } from '@core/drafts'
+import { itemActions } from '@core/items'
 
 import { startApp } from './support'
 
@@ -102,6 +103,25 @@ test('a link is not saved while it is typed, and a bad address blocks Save', asy
   type(id, { url: 'example.org' })
   await app.run(draftActions.save(id))
   expect(await stored()).toEqual([{ title: 'example.org', body: 'note' }])
+})
+
+test.each([
+  'https://www,example.org/a', 'https://example.org/cut…', 'https://example.org/a,', 'https://example.org/a)'
+])('the stored address %s, which typing would refuse or trim, survives a pin, a move and an edit', async url => {
+  const id = await app.addItem({ folderId, type: 'link', url: 'example.org' })
+  await app.db.write(tx => tx.run('UPDATE item SET url = ?', [url]))
+  const otherId = await app.addFolder('Physics')
+  await app.run(itemActions.pin({ id, pinned: true }))
+  await app.run(itemActions.move({ id, folder: { id: otherId, name: 'Physics' } }))
+  await app.run(draftActions.open(id))
+  type(id, { body: 'note' })
+  expect(app.select(getDraftProblems, id)).toEqual({})
+  await app.run(draftActions.save(id))
+  expect(await app.sql('SELECT url, pinned, folderId, body FROM item JOIN itemBody ON itemNum = num'))
+    .toEqual([{ url, pinned: 1, folderId: otherId, body: 'note' }])
+
+  type(id, { url: 'https://www,example.net' })
+  await expect(app.run(draftActions.save(id))).rejects.toThrow('not a web address')
 })
 
 test('an unsaved draft outlives its editor, and is what opens next', async () => {

@@ -1,13 +1,11 @@
 // Turns what a backup holds into what the library stores, or throws a refusal that names the field.
 import mapValues from 'lodash/mapValues'
-import omit from 'lodash/omit'
 import pickBy from 'lodash/pickBy'
 import uniq from 'lodash/uniq'
 
 import { blankItem, findProblems, kinds, normalise, shownTitle } from '@core/kinds'
 import { folderNameProblem, folderSorts } from '@core/rules/folders'
 import { limits } from '@core/rules/limits'
-import { isWebAddress } from '@core/rules/links'
 import { isBlank, isLongerThan, storable } from '@core/rules/text'
 import { cleanTag } from '@core/rules/tags'
 import { refusal } from '@core/utils'
@@ -89,9 +87,8 @@ function item (value, name) {
   const isMisplaced = (whole.file !== null && !hasFile(whole.type)) ||
     (whole.url !== null && whole.type !== 'link') || (whole.checklist.length > 0 && whole.type !== 'checklist')
   refuseIf(isMisplaced && 'An item has content that its type cannot hold.')
-  const kept = isWebAddress(whole.url) ? { url: whole.url } : {}
-  refuseIf(Object.values(omit(findProblems(whole), Object.keys(kept)))[0])
-  return { ...normalise(whole), ...kept }
+  refuseIf(Object.values(findProblems(whole, whole))[0])
+  return normalise(whole, whole)
 }
 
 export function itemRecord (stored) {

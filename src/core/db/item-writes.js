@@ -31,10 +31,10 @@ const toRow = item => ({
 
 const filePathsOf = items => compact(items.map(item => item.filePath))
 
-function checked (item) {
-  const [problem] = Object.values(findProblems({ ...blankItem, ...item }))
+function checked (item, stored) {
+  const [problem] = Object.values(findProblems({ ...blankItem, ...item }, stored))
   if (problem) throw refusal(problem)
-  return normalise(item)
+  return normalise(item, stored)
 }
 
 // Stores whole items with the dates that they carry, and records no activity.
@@ -59,11 +59,11 @@ export async function createItem (tx, fields) {
 
 // `before` is the item as last saved. Only what differs from it is written.
 export async function updateItem (tx, fields, before) {
-  const stored = await tx.get('SELECT num, title, pinnedAt, createdAt, updatedAt FROM item WHERE id = ?', [fields.id])
+  const stored = await tx.get('SELECT num, title, url, pinnedAt, createdAt, updatedAt FROM item WHERE id = ?', [fields.id])
   if (!stored) throw itemIsGone()
-  const previous = normalise(before)
+  const previous = normalise(before, stored)
   const pinnedAt = fields.pinned ? stored.pinnedAt ?? tx.now : null
-  const item = { ...checked(fields), pinnedAt, createdAt: stored.createdAt, updatedAt: tx.now }
+  const item = { ...checked(fields, stored), pinnedAt, createdAt: stored.createdAt, updatedAt: tx.now }
   if (!isEdit(item, previous)) {
     await updateRow(tx, 'item', item.id, pick(item, ['pinned', 'pinnedAt', 'tickedToBottom']))
     return

@@ -1,4 +1,6 @@
 export { draftActions } from './actions'
 export { draftsReducer } from './reducer'
 export { draftSagas } from './sagas'
-export { getDraft, getDraftItem, getDraftProblems, getDrafts, getHasUnsavedWork, getIsUnsaved, getRestingStatus, getSaveStatus } from './selectors'
+export {
+  getDraft, getDraftItem, getDraftProblems, getDrafts, getHasUnsavedWork, getIsUnsaved, getRestingStatus, getSaveStatus, getStoredUrl
+} from './selectors'

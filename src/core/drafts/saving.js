@@ -33,7 +33,7 @@ function * store (draft) {
 export function * saveDraft (id) {
   const draft = yield select(getDraft, id)
   if (!draft) return
-  const problems = findProblems(draft.item)
+  const problems = findProblems(draft.item, draft.baseline)
   const [problem] = Object.values(problems)
   if (!problem || !kinds[draft.item.type].savesOnRequest) {
     yield call(store, draft.set('item', draft.item.merge(pick(draft.baseline.toObject(), Object.keys(problems)))))

@@ -9,8 +9,9 @@ import { isUnsaved } from './draft'
 export const getDrafts = state => state.get('drafts')
 export const getDraft = (state, id) => getDrafts(state).get(id)
 export const getDraftItem = (state, id) => getDraft(state, id)?.item
+export const getStoredUrl = (state, id) => getDraft(state, id)?.baseline.url
 
-export const getDraftProblems = createSelector([getDraftItem], item => item ? findProblems(item) : {}, LAST_ONLY)
+export const getDraftProblems = createSelector([getDraftItem, getStoredUrl], (item, url) => item ? findProblems(item, { url }) : {}, LAST_ONLY)
 export const getIsUnsaved = createSelector([getDraft], draft => Boolean(draft) && isUnsaved(draft), LAST_ONLY)
 export const getHasUnsavedWork = state => getDrafts(state).some((_, id) => getIsUnsaved(state, id))
 

@@ -41,18 +41,18 @@ export const shownTitle = item => item.title || shorten(kinds[item.type].default
 export const previewOf = item =>
   shorten(oneLine(storable(shorten(kinds[item.type].preview(item).trimStart(), PREVIEW_LENGTH * 4))), PREVIEW_LENGTH)
 
-// Why the item cannot be stored, by field. Empty when it can.
-export const findProblems = item => pickBy({
+// Why the item cannot be stored, by field. Empty when it can. `stored` is the item as it is stored now, if it is.
+export const findProblems = (item, stored) => pickBy({
   title: lengthProblem('A title', cleanLine(item.title), limits.title),
   body: lengthProblem(kinds[item.type].bodyName, item.body, limits.body),
-  ...kinds[item.type].problems(item)
+  ...kinds[item.type].problems(item, stored)
 })
 
 // The item as it is stored. It must have no problems.
-export const normalise = item => ({
+export const normalise = (item, stored) => ({
   ...blankItem,
   ...item,
   title: cleanLine(item.title ?? ''),
   body: storable(item.body ?? ''),
-  ...kinds[item.type].normalise(item)
+  ...kinds[item.type].normalise(item, stored)
 })

@@ -13,6 +13,6 @@ export const link = defineKind({
   plainText: addressAndNote,
   preview: item => `${item.url} ${item.body}`,
   exportHtml: item => html`<div class="address"><a href="${linkHref(item.url)}">${item.url}</a></div>${textBlock(item.body)}`,
-  problems: item => ({ url: parseLink(item.url ?? '').problem }),
-  normalise: item => ({ url: parseLink(item.url).url })
+  problems: (item, stored) => ({ url: parseLink(item.url ?? '', stored?.url).problem }),
+  normalise: (item, stored) => ({ url: parseLink(item.url, stored?.url).url })
 })

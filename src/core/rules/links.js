@@ -55,8 +55,13 @@ function findProblem ({ text, scheme, rest, authority, url }) {
 // A Chinese or Japanese keyboard types wide letters and stops. In a path they may be meant.
 const withNarrowStart = text => /^[ａ-ｚＡ-Ｚ]/.test(text) ? halfWidth(text) : text.replace(/^(https?)：/i, '$1:')
 
+// All that a link needs once it is stored. Typed text is held to more, since a slip can still be put right then.
+const isWebAddress = url => /^https?:\/\/\S+$/.test(url) && !isLongerThan(url, limits.url) && URL.canParse(url)
+
 // Gives { url } or { problem }. The address keeps its letters as typed, so that it stays readable and searchable.
-export function parseLink (typed) {
+// One that is still the stored address is left as it is.
+export function parseLink (typed, storedUrl) {
+  if (typed === storedUrl && isWebAddress(typed)) return { url: typed }
   const tooLong = lengthProblem('An address', typed.trim(), limits.url)
   if (tooLong) return { problem: tooLong }
   const text = unwrap(withNarrowStart(withoutInvisibles(storable(typed)).trim()))
@@ -70,9 +75,6 @@ export function parseLink (typed) {
   const problem = findProblem({ text, scheme, rest, authority, url })
   return problem ? { problem } : { url }
 }
-
-// All that a link needs once it is stored. Typed text is held to more, since a slip can still be put right then.
-export const isWebAddress = url => /^https?:\/\/\S+$/.test(url) && !isLongerThan(url, limits.url) && URL.canParse(url)
 
 // The percent-encoded form that browsers and PDF readers expect.
 export const linkHref = url => new URL(url).href

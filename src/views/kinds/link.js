@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { useDispatch } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { Button } from '@components/button'
 import { DraftField } from '@components/draft-field'
 import { Text } from '@components/text'
-import { draftActions } from '@core/drafts'
+import { draftActions, getStoredUrl } from '@core/drafts'
 import { itemActions } from '@core/items'
 import { parseLink } from '@core/rules/links'
 import { GUTTER } from '@styles'
@@ -18,6 +18,7 @@ function LinkEditor ({ id, firstInput }) {
   const dispatch = useDispatch()
   const navigation = useNavigation()
   const typed = useDraftField(id, 'url') ?? ''
+  const storedUrl = useSelector(state => getStoredUrl(state, id))
   const [isNew] = useState(!typed)
   // A half-typed address is not yet a mistake.
   const [isJudged, setIsJudged] = useState(!isNew)
@@ -29,7 +30,7 @@ function LinkEditor ({ id, firstInput }) {
 
   function openInBrowser () {
     setIsJudged(true)
-    const { url } = parseLink(typed)
+    const { url } = parseLink(typed, storedUrl)
     if (url) dispatch(itemActions.openLink(url))
   }
 
