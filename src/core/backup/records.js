@@ -7,7 +7,7 @@ import { blankItem, findProblems, kinds, normalise, shownTitle } from '@core/kin
 import { folderNameProblem, folderSorts } from '@core/rules/folders'
 import { limits } from '@core/rules/limits'
 import { isBlank, isLongerThan, storable } from '@core/rules/text'
-import { cleanTag } from '@core/rules/tags'
+import { respellTag } from '@core/rules/tags'
 import { refusal } from '@core/utils'
 
 import { hasFile, SECTIONS } from './layout'
@@ -30,8 +30,7 @@ const time = rule(value => isCount(value) && value <= LAST_TIME)
 // Ids serve as keys of plain objects, so "constructor" is not one.
 const id = rule(value => isText(value) && /^[\w.:-]{1,100}$/.test(value) && !(value in {}))
 // What another version let the owner type is no reason to refuse a library.
-const storedTag = value => cleanTag(value) || storable(value).trim()
-const tagName = rule(value => isText(value) && /^[^,]+$/.test(storedTag(value)) && !isLongerThan(storedTag(value), limits.tag), storedTag)
+const tagName = rule(value => isText(value) && /^[^,]+$/.test(respellTag(value)) && !isLongerThan(respellTag(value), limits.tag), respellTag)
 const folderName = rule(isText, value => value.trim() && isBlank(value) ? 'Untitled' : storable(value))
 const oneOf = values => rule(value => values.includes(value))
 const optional = check => (value, name) => (value ?? null) === null ? null : check(value, name)

@@ -1,5 +1,5 @@
 import { lengthProblem, limits } from './limits'
-import { cleanLine, halfWidth } from './text'
+import { cleanLine, halfWidth, storable } from './text'
 
 // Commas and semicolons of every keyboard, and line breaks. "tl;dr" is one tag.
 const SEPARATOR = /[,，、،；؛\t\n\v\f\r\u0085\u2028\u2029]|;\s/
@@ -14,6 +14,9 @@ export function cleanTag (typed) {
   const name = halfWidth(cleanLine(typed)).toLowerCase().replace(/[‘’]/g, "'").replace(/i\u0307+/g, 'i').replace(MARKER, '')
   return QUOTED.test(name) ? cleanTag(name.slice(1, -1)) : cleanLine(name)
 }
+
+// A stored name as it would be typed now. One that cleaning would empty is kept.
+export const respellTag = name => cleanTag(name) || storable(name).trim()
 
 // Only once the typing is over, as "#exam #w" may go on. "week #1" and "c#" are one tag each.
 const splitHashtags = part => part.split(/^\s*[#＃]/.test(part) ? /(?=[#＃][^\s#＃])/ : /\s(?=[#＃]\p{L})/u)

@@ -2,10 +2,11 @@ import { call, put, putResolve } from 'redux-saga/effects'
 
 import { recoverCameraPhotos } from '@core/capture'
 import { listLoose } from '@core/db/loose-files'
+import { listMisspeltTags, respellTags } from '@core/db/tag-spelling'
 import { removeLooseFiles } from '@core/media'
 import { recorderActions } from '@core/recorder'
 import { openLibrary } from '@core/storage'
-import { describeError, quietly, read, service } from '@core/utils'
+import { describeError, quietly, read, service, write } from '@core/utils'
 
 import { startupActions } from './actions'
 
@@ -22,7 +23,12 @@ export function * openOrExplain () {
   }
 }
 
-// Finishes what a kill interrupted. A chore that fails is left for the next launch, and does not stop the others.
+function * tidyTags () {
+  const ids = yield read(listMisspeltTags)
+  if (ids.length) yield write(respellTags, ids)
+}
+
+// Finishes what a kill or an update left. A chore that fails is left for the next launch, and does not stop the others.
 export function * tidyUp (loosePaths) {
   const chores = [
     call(removeLooseFiles, loosePaths),
@@ -30,6 +36,7 @@ export function * tidyUp (loosePaths) {
     call(recoverCameraPhotos),
     service('files', 'clearScratch'),
     service('db', 'fillReserve'),
+    call(tidyTags),
     service('sqlite', 'requestPersistence')
   ]
   for (const chore of chores) yield quietly(chore)

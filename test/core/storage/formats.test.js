@@ -2,6 +2,7 @@
 import fs from 'fs'
 import { join } from 'path'
 
+import { patchItem } from '@core/db/item-writes'
 import { migrations } from '@core/db/migrations'
 import { searchActions } from '@core/search'
 
@@ -41,4 +42,23 @@ test.each(migrations.map((_, index) => index + 1))('a library of format %i opens
   expect(await app.run(searchActions.find('stai'))).toMatchObject([{ title: 'Kit' }])
   await assertSound(app)
   expect(await readSchema(app)).toEqual(await readSchema(await startApp()))
+})
+
+test('stored tags take the spelling that typing gives, and twins join, without an edit', async () => {
+  const before = await startApp()
+  const folderId = await before.addFolder('Home')
+  for (const tags of [['mum’s', 'zoo'], ["mum's", 'mum’s'], ['"ｅｘａｍ"', '\ufffc']]) {
+    await before.db.write(patchItem, await before.addItem({ folderId, body: 'text' }), { tags: tags.sort() })
+  }
+  const readHistory = app => Promise.all([app.sql('SELECT id, updatedAt FROM item'), app.sql('SELECT * FROM activityEvent')])
+  const history = await readHistory(before)
+  await before.db.close()
+
+  const app = await startApp(undefined, before.directory)
+  expect(await app.sql('SELECT num, name FROM item JOIN itemTag ON itemId = item.id JOIN tag ON tag.id = tagId ORDER BY num, name')).toEqual([
+    { num: 1, name: "mum's" }, { num: 1, name: 'zoo' }, { num: 2, name: "mum's" }, { num: 3, name: 'exam' }, { num: 3, name: '\ufffc' }
+  ])
+  expect(await app.sql('SELECT name FROM tag')).toHaveLength(4)
+  expect(await readHistory(app)).toEqual(history)
+  await assertSound(app)
 })
