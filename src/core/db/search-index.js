@@ -60,7 +60,10 @@ export async function removeFromIndex (tx, ids) {
   await tx.run(`DELETE FROM searchText WHERE ${ofItems}`, [JSON.stringify(ids)])
 }
 
-const listBatches = async tx => chunk((await tx.all('SELECT id FROM item ORDER BY num')).map(row => row.id), ITEMS_PER_BATCH)
+// The rows' ids, in groups small enough to read and index as whole items.
+export const batchIds = rows => chunk(rows.map(row => row.id), ITEMS_PER_BATCH)
+
+const listBatches = async tx => batchIds(await tx.all('SELECT id FROM item ORDER BY num'))
 
 export async function rebuildIndex (tx) {
   for (const table of [...INDEX_TABLES, 'searchVersion']) await tx.run(`DROP TABLE IF EXISTS ${table}`)

@@ -11,6 +11,7 @@ export const getDraft = (state, id) => getDrafts(state).get(id)
 export const getDraftItem = (state, id) => getDraft(state, id)?.item
 export const getStoredUrl = (state, id) => getDraft(state, id)?.baseline.url
 
+// It follows the stored address and not the whole baseline, so that a save does not check a long list again.
 export const getDraftProblems = createSelector([getDraftItem, getStoredUrl], (item, url) => item ? findProblems(item, { url }) : {}, LAST_ONLY)
 export const getIsUnsaved = createSelector([getDraft], draft => Boolean(draft) && isUnsaved(draft), LAST_ONLY)
 export const getHasUnsavedWork = state => getDrafts(state).some((_, id) => getIsUnsaved(state, id))
